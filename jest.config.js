@@ -9,11 +9,24 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+// babel-preset-expo reads these from its caller. `supportsReactCompiler` compiles components as Metro does.
+const BABEL_CALLER = { name: 'metro', bundler: 'jest', platform: 'android', supportsReactCompiler: true };
+
 module.exports = {
   preset: 'jest-expo/android',
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.{js,jsx,ts,tsx}'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-  testTimeout: 60_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/native-mocks.js'],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/setup/empty-module.js',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: BABEL_CALLER }] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    // Babel loads these itself.
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+  // With a cold cache, the first render also transforms React Native's lazily required modules.
+  testTimeout: 120_000,
 };
