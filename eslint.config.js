@@ -92,6 +92,8 @@ module.exports = defineConfig([
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['{app,components,hooks}/**/*.{ts,tsx}'], rules: restrictImports(ADAPTER_IMPORTS) },
   { files: ['{controllers,store}/**/*.ts'], rules: restrictImports(ADAPTER_IMPORTS, REACT_IMPORTS) },
+  // The entry requires the app root lazily, so that a headless start evaluates no screen.
+  { files: ['index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['domain/**/*.ts'], rules: restrictImports(NON_DOMAIN_IMPORTS) },
   { files: ['**/*.{js,jsx,mjs}'], languageOptions: { globals: toGlobals(NODE_GLOBALS) } },
   {
