@@ -1,0 +1,154 @@
+import { subDays } from 'date-fns/subDays';
+import { z } from 'zod/v3';
+
+import { localDateSchema, parseLocalDate, toLocalDate } from './local-date';
+import { MS_PER_MINUTE } from './units';
+
+export const MAX_SCHEDULE_COUNT = 100;
+const MAX_LATENESS_MS = 5 * MS_PER_MINUTE;
+/** Bounds the work after a clock jump of years. */
+const MAX_LOOKBACK_DAY_COUNT = 366;
+
+export const scheduleSchema = z.object({
+  id: z.string(),
+  action: z.enum(['on', 'off']),
+  time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  /** 0 is Sunday. Empty for a one-off schedule. */
+  weekdays: z.array(z.number().int().min(0).max(6)),
+  oneOffDate: localDateSchema.nullable(),
+  enabled: z.boolean(),
+  lastRunAt: z.string().datetime().nullable(),
+  savedAt: z.string().datetime(),
+  /** Only later occurrences count. Saving, enabling, running and skipping advance it. */
+  resolvedUntil: z.string().datetime(),
+  /** The date of the latest occurrence that ran or was skipped. A zone change does not repeat it. */
+  lastOccurrenceDate: localDateSchema.nullable(),
+});
+
+export type Schedule = z.infer<typeof scheduleSchema>;
+export type ScheduleAction = Schedule['action'];
+export type ScheduleTiming = Pick<Schedule, 'time' | 'weekdays' | 'oneOffDate'>;
+export type ScheduleDraft = ScheduleTiming & { action: ScheduleAction };
+export type ScheduleError = 'noWeekday' | 'weekdaysAndDate' | 'pastTime';
+export type ScheduleRun = { action: ScheduleAction; runTime: Date };
+
+type Occurrence = { date: string; runTime: Date };
+
+/** A repeated time is its first instant; a time that daylight saving skips is the end of the gap. */
+function createOccurrence(day: Date, time: string): Occurrence {
+  const [hours, minutes] = time.split(':').map(Number);
+  let runTime = new Date(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes);
+  if (runTime.getHours() !== hours || runTime.getMinutes() !== minutes) {
+    const offsetAfterGap = runTime.getTimezoneOffset();
+    while (new Date(runTime.getTime() - MS_PER_MINUTE).getTimezoneOffset() === offsetAfterGap) {
+      runTime = new Date(runTime.getTime() - MS_PER_MINUTE);
+    }
+  }
+  return { date: toLocalDate(day), runTime };
+}
+
+function findOccurrence({ time, weekdays, oneOffDate }: ScheduleTiming, afterTime: Date): Occurrence | null {
+  if (oneOffDate !== null) {
+    const occurrence = createOccurrence(parseLocalDate(oneOffDate), time);
+    return occurrence.runTime > afterTime ? occurrence : null;
+  }
+  for (let dayOffset = 0; dayOffset <= 7; dayOffset++) {
+    const day = new Date(afterTime.getFullYear(), afterTime.getMonth(), afterTime.getDate() + dayOffset, 12);
+    if (!weekdays.includes(day.getDay())) continue;
+    const occurrence = createOccurrence(day, time);
+    if (occurrence.runTime > afterTime) return occurrence;
+  }
+  return null;
+}
+
+/** The first run strictly later than `afterTime`, in the local zone. */
+export function getNextRunTime(timing: ScheduleTiming, afterTime: Date): Date | null {
+  return findOccurrence(timing, afterTime)?.runTime ?? null;
+}
+
+function findUnresolvedOccurrence(schedule: Schedule, afterTime: Date): Occurrence | null {
+  const occurrence = findOccurrence(schedule, afterTime);
+  return occurrence && occurrence.date === schedule.lastOccurrenceDate
+    ? findOccurrence(schedule, occurrence.runTime)
+    : occurrence;
+}
+
+export function findScheduleError(timing: ScheduleTiming, now: Date): ScheduleError | null {
+  if (timing.oneOffDate === null) return timing.weekdays.length === 0 ? 'noWeekday' : null;
+  if (timing.weekdays.length > 0) return 'weekdaysAndDate';
+  return getNextRunTime(timing, now) === null ? 'pastTime' : null;
+}
+
+/** Chronological; within a minute, "off" comes last. */
+function compareRuns(first: ScheduleRun, second: ScheduleRun): number {
+  const timeDifference = first.runTime.getTime() - second.runTime.getTime();
+  return timeDifference || Number(first.action === 'off') - Number(second.action === 'off');
+}
+
+/** The next due minute, with the action that wins it. */
+export function findNextRun(schedules: Schedule[], now: Date): ScheduleRun | null {
+  const runs = schedules
+    .filter((schedule) => schedule.enabled)
+    .flatMap((schedule) => {
+      const occurrence = findUnresolvedOccurrence(schedule, now);
+      return occurrence ? [{ action: schedule.action, runTime: occurrence.runTime }] : [];
+    });
+  const nextTime = Math.min(...runs.map(({ runTime }) => runTime.getTime()));
+  return (
+    runs
+      .filter(({ runTime }) => runTime.getTime() === nextTime)
+      .sort(compareRuns)
+      .at(-1) ?? null
+  );
+}
+
+function isMissed({ runTime }: ScheduleRun, now: Date): boolean {
+  return now.getTime() - runTime.getTime() > MAX_LATENESS_MS;
+}
+
+function resolveSchedule(schedule: Schedule, now: Date): { schedule: Schedule; runs: ScheduleRun[] } {
+  if (!schedule.enabled) return { schedule, runs: [] };
+  const resolvedUntil = new Date(schedule.resolvedUntil);
+  // After the clock is set back, a cursor in the future would silence the schedule until that time.
+  if (resolvedUntil > now) return { schedule: { ...schedule, resolvedUntil: now.toISOString() }, runs: [] };
+
+  const lookbackStart = subDays(now, MAX_LOOKBACK_DAY_COUNT);
+  const runs: ScheduleRun[] = [];
+  let resolved = schedule;
+  let occurrence = findUnresolvedOccurrence(
+    schedule,
+    schedule.oneOffDate === null && resolvedUntil < lookbackStart ? lookbackStart : resolvedUntil,
+  );
+  while (occurrence && occurrence.runTime <= now) {
+    const run = { action: schedule.action, runTime: occurrence.runTime };
+    runs.push(run);
+    resolved = {
+      ...resolved,
+      lastRunAt: isMissed(run, now) ? resolved.lastRunAt : now.toISOString(),
+      resolvedUntil: now.toISOString(),
+      lastOccurrenceDate: occurrence.date,
+    };
+    occurrence = findOccurrence(schedule, occurrence.runTime);
+  }
+  return { schedule: occurrence ? resolved : { ...resolved, enabled: false }, runs };
+}
+
+export type ScheduleResolution = {
+  /** The same array when nothing changed. */
+  schedules: Schedule[];
+  /** The action of the latest minute that is at most 5 minutes late. */
+  dueAction: ScheduleAction | null;
+  /** Oldest first. */
+  missedRuns: ScheduleRun[];
+};
+
+export function resolveSchedules(schedules: Schedule[], now: Date): ScheduleResolution {
+  const results = schedules.map((schedule) => resolveSchedule(schedule, now));
+  const runs = results.flatMap((result) => result.runs).sort(compareRuns);
+  const hasChanged = results.some((result, index) => result.schedule !== schedules[index]);
+  return {
+    schedules: hasChanged ? results.map((result) => result.schedule) : schedules,
+    dueAction: runs.filter((run) => !isMissed(run, now)).at(-1)?.action ?? null,
+    missedRuns: runs.filter((run) => isMissed(run, now)),
+  };
+}
