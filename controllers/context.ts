@@ -1,0 +1,24 @@
+import type { Instant } from '@/domain/session';
+import type { Services } from '@/services/create-services';
+import type { Stores } from '@/store/create-stores';
+
+/** What every controller receives. */
+export type Context = {
+  services: Services;
+  stores: Stores;
+  getNow(): Instant;
+  /** Adds a redacted entry to the diagnostics log. */
+  logError(source: string, error: unknown): void;
+  /** Queues `handler` as a later event. A handler never awaits this: the queue is serial. */
+  dispatch<Result>(eventName: string, handler: () => Result | Promise<Result>): Promise<Result | undefined>;
+};
+
+/** A monotonic time at which a controller has work to do. The runtime sets one timer, for the earliest. */
+export type Wakeup = { elapsedMs: number; keepsCpuAwake: boolean };
+
+/** The wakeups for timeouts, which must fire on time with the screen off. */
+export function toTimeouts(elapsedTimes: (number | null | undefined)[]): Wakeup[] {
+  return elapsedTimes.flatMap((elapsedMs) =>
+    typeof elapsedMs === 'number' ? [{ elapsedMs, keepsCpuAwake: true }] : [],
+  );
+}

@@ -1,0 +1,108 @@
+import { RECORD_NAMES } from '@/store/create-stores';
+
+import type { Context } from './context';
+import type { Controllers } from './create-controllers';
+
+/** A failed step leaves its wakeup overdue, and must not be retried in a busy loop. */
+const FAILED_STEP_RETRY_MS = 1000;
+
+type Steps = Record<string, () => unknown>;
+
+export type Reconciler = {
+  /** Reads the records and the phone, and brings the session in line. It precedes every decision to start or stop. */
+  reconcile(): Promise<void>;
+  /** Follows every event: does whatever is due, publishes the result and sets the timer. */
+  settle(): Promise<void>;
+};
+
+export function createReconciler({ services, stores }: Context, controllers: Controllers): Reconciler {
+  const { system, session, sessionWriter, history, config, devices, meter, limits, warnings } = controllers;
+  const { bluetoothTrigger, tethering, surfaces, diagnostics } = controllers;
+
+  /** One failing system call must not keep a later step from enforcing a limit. Returns false if any step failed. */
+  async function runSteps(steps: Steps): Promise<boolean> {
+    let isSuccessful = true;
+    for (const [name, step] of Object.entries(steps)) {
+      try {
+        await step();
+      } catch (error) {
+        diagnostics.logError(name, error);
+        isSuccessful = false;
+      }
+    }
+    return isSuccessful;
+  }
+
+  async function followSystem(): Promise<void> {
+    await system.readState();
+    await session.followSystem();
+  }
+
+  async function loadRecords(): Promise<void> {
+    await Promise.all(RECORD_NAMES.map((name) => stores[name].load()));
+  }
+
+  function advanceStartupPhase(from: 'loading' | 'checking', to: 'checking' | 'ready'): void {
+    if (stores.system.getState().startupPhase === from) stores.system.setState({ startupPhase: to });
+  }
+
+  async function reconcile(): Promise<void> {
+    surfaces.invalidate();
+    await runSteps({
+      loadRecords,
+      readPermissions: system.readPermissions,
+      readBattery: system.readBattery,
+      readWidgetCount: system.readWidgetCount,
+      // Screens appear before the capabilities are known, which can take 5 s on a cold start.
+      showScreens: () => advanceStartupPhase('loading', 'checking'),
+      readCapabilities: system.readCapabilities,
+      finalizeSession: history.finalizeSession,
+      followSystem,
+      // A first start writes its configuration while it is starting.
+      adoptSystemConfig: () => stores.session.getValue()?.state !== 'starting' && config.adoptSystemConfig(),
+      readBlockedClients: devices.readBlockedClients,
+      showState: () => advanceStartupPhase('checking', 'ready'),
+    });
+  }
+
+  /** Writes staged changes and retries failed writes. The session has its own write policy. */
+  async function flushRecords(): Promise<void> {
+    for (const name of RECORD_NAMES) {
+      if (name !== 'session') await stores[name].flush();
+    }
+  }
+
+  function setTimer(minDelayMs: number): void {
+    const wakeups = [system, session, meter, limits, warnings, bluetoothTrigger, devices, tethering].flatMap(
+      (controller) => controller.getWakeups(),
+    );
+    if (wakeups.length === 0) return services.background.clearTimer();
+    const delayMs = Math.min(...wakeups.map((wakeup) => wakeup.elapsedMs)) - services.clock.getElapsedMs();
+    const keepsCpuAwake = wakeups.some((wakeup) => wakeup.keepsCpuAwake);
+    services.background.setTimer(Math.max(minDelayMs, Math.ceil(delayMs)), keepsCpuAwake);
+  }
+
+  async function settle(): Promise<void> {
+    const isSuccessful = await runSteps({
+      followSystem,
+      refreshClients: devices.refreshClientsIfDue,
+      pollCounters: meter.pollIfDue,
+      enforceLimits: limits.enforceLimits,
+      stopAfterDisconnect: bluetoothTrigger.stopIfDue,
+      postWarnings: warnings.postDueWarnings,
+      followTethers: tethering.followSystem,
+      expireWatch: system.expireWatch,
+      publishDeadlineAlarm: surfaces.publishDeadlineAlarm,
+      publishWidget: surfaces.publishWidget,
+      publishBluetoothTrigger: surfaces.publishBluetoothTrigger,
+      logChanges: diagnostics.logChanges,
+      saveUsage: sessionWriter.saveUsageIfDue,
+      flushRecords,
+      // Last, because stopping the service lets Android freeze the process.
+      publishForegroundService: surfaces.publishForegroundService,
+    });
+    setTimer(isSuccessful ? 0 : FAILED_STEP_RETRY_MS);
+  }
+
+  return { reconcile, settle };
+}

@@ -1,0 +1,122 @@
+import {
+  findNextRun,
+  findScheduleError,
+  MAX_SCHEDULE_COUNT,
+  resolveSchedules,
+  scheduleSchema,
+  type Schedule,
+  type ScheduleDraft,
+  type ScheduleError,
+  type ScheduleRun,
+} from '@/domain/schedule';
+import { formatDayAndTime } from '@/utils/format';
+
+import type { Context } from './context';
+import { postRoutineNotice } from './post-routine-notice';
+import { selectOpenSession } from './selectors';
+import { createMissedRunsNotice } from './text/notifications';
+import type { ToggleController } from './toggle-controller';
+
+export type ScheduleSaveResult = 'saved' | 'tooMany' | 'storageFailed' | ScheduleError;
+
+export type SchedulesController = {
+  /** Runs the due minute, reports missed runs and sets the next alarm. */
+  runDueSchedules(): Promise<void>;
+  /** Adds or replaces the schedule with `id`, and enables it. */
+  saveSchedule(id: string, draft: ScheduleDraft): Promise<ScheduleSaveResult>;
+  setScheduleEnabled(id: string, enabled: boolean): Promise<ScheduleSaveResult>;
+  deleteSchedule(id: string): Promise<ScheduleSaveResult>;
+  /** Undoes a deletion. Occurrences since the deletion do not run. */
+  restoreSchedule(schedule: Schedule): Promise<ScheduleSaveResult>;
+};
+
+export function createSchedulesController(context: Context, toggle: ToggleController): SchedulesController {
+  const { services, stores } = context;
+  const { clock } = services;
+
+  function setAlarm(now: Date): Promise<void> {
+    const nextRun = findNextRun(stores.schedules.getValue(), now);
+    return services.background.setScheduleAlarm(nextRun?.runTime.getTime() ?? null);
+  }
+
+  async function reportMissedRuns(missedRuns: ScheduleRun[], now: Date): Promise<void> {
+    const latestRun = missedRuns.at(-1);
+    if (!latestRun) return;
+    const isStillOn =
+      selectOpenSession(stores)?.state === 'on' && missedRuns.some((run) => run.action === 'off');
+    const runTimeText = formatDayAndTime(latestRun.runTime, now, clock.uses24HourClock());
+    const notice = createMissedRunsNotice(latestRun, missedRuns.length, runTimeText, isStillOn);
+    await (isStillOn ? services.notifications.postNotice(notice) : postRoutineNotice(context, notice));
+  }
+
+  async function runDueSchedules(): Promise<void> {
+    // The alarm of an unreadable list is left as it is; the next reconciliation reads the list again.
+    if (stores.schedules.getState().loadStatus === 'unreadable') return;
+    const now = clock.getTime();
+    const { schedules, dueAction, missedRuns } = resolveSchedules(stores.schedules.getValue(), now);
+    await setAlarm(now);
+    if (dueAction === 'on') await toggle.turnOn('schedule');
+    if (dueAction === 'off') await toggle.turnOff('schedule');
+    await reportMissedRuns(missedRuns, now);
+    // Written last: after a process kill, repeating a run is harmless and losing one is not.
+    await stores.schedules.update(() => schedules);
+  }
+
+  async function updateSchedules(
+    updater: (schedules: Schedule[]) => Schedule[],
+  ): Promise<ScheduleSaveResult> {
+    const isSaved = await stores.schedules.update(updater);
+    await setAlarm(clock.getTime());
+    return isSaved ? 'saved' : 'storageFailed';
+  }
+
+  function findSchedule(id: string): Schedule | undefined {
+    return stores.schedules.getValue().find((schedule) => schedule.id === id);
+  }
+
+  async function putSchedule(
+    fields: Omit<Schedule, 'savedAt' | 'resolvedUntil'>,
+  ): Promise<ScheduleSaveResult> {
+    const now = clock.getTime();
+    const error = fields.enabled ? findScheduleError(fields, now) : null;
+    if (error) return error;
+    if (!findSchedule(fields.id) && stores.schedules.getValue().length >= MAX_SCHEDULE_COUNT)
+      return 'tooMany';
+    const schedule = scheduleSchema.parse({
+      ...fields,
+      savedAt: now.toISOString(),
+      resolvedUntil: now.toISOString(),
+    });
+    return updateSchedules((schedules) => [...schedules.filter(({ id }) => id !== schedule.id), schedule]);
+  }
+
+  function saveSchedule(id: string, draft: ScheduleDraft): Promise<ScheduleSaveResult> {
+    const existing = findSchedule(id);
+    return putSchedule({
+      ...draft,
+      id,
+      enabled: true,
+      lastRunAt: existing?.lastRunAt ?? null,
+      // A schedule that is moved to a later time of the same day runs again that day.
+      lastOccurrenceDate: existing?.time === draft.time ? existing.lastOccurrenceDate : null,
+    });
+  }
+
+  async function setScheduleEnabled(id: string, enabled: boolean): Promise<ScheduleSaveResult> {
+    const schedule = findSchedule(id);
+    return schedule ? putSchedule({ ...schedule, enabled }) : 'saved';
+  }
+
+  return {
+    runDueSchedules,
+    saveSchedule,
+    setScheduleEnabled,
+    deleteSchedule: (id) =>
+      updateSchedules((schedules) => schedules.filter((schedule) => schedule.id !== id)),
+    restoreSchedule: (schedule) =>
+      putSchedule({
+        ...schedule,
+        enabled: schedule.enabled && !findScheduleError(schedule, clock.getTime()),
+      }),
+  };
+}

@@ -1,0 +1,63 @@
+import { getBillingCycle } from '@/domain/billing-cycle';
+import type { LimitSettings } from '@/domain/limits';
+import { isSessionOpen, type Session } from '@/domain/session';
+import { findStartBlocker, type StartBlocker, type StartConditions } from '@/domain/start-blocker';
+import type { Capabilities } from '@/domain/system';
+import { getBytesByDay, sumBytes } from '@/domain/usage-history';
+import type { Stores } from '@/store/create-stores';
+
+export function selectCapabilities(stores: Stores): Capabilities {
+  return stores.status.getValue().capabilities;
+}
+
+export function selectOpenSession(stores: Stores): Session | null {
+  const session = stores.session.getValue();
+  return isSessionOpen(session) ? session : null;
+}
+
+/** An open session's own limits, or else those of the next start. */
+export function selectActiveLimits(stores: Stores): LimitSettings {
+  return selectOpenSession(stores)?.limits ?? stores.limits.getValue();
+}
+
+/** Hotspot data in the current billing cycle of `limits`, the open session included. */
+export function selectPlanUsedBytes(stores: Stores, limits: LimitSettings, now: Date): number {
+  const cycle = getBillingCycle(limits.planCycle, now);
+  return sumBytes(getBytesByDay(stores.dailyUsage.getValue(), stores.session.getValue(), cycle));
+}
+
+/** Null when the count is not known, which is not the same as 0. */
+export function selectClientCount(stores: Stores): number | null {
+  const { status, clients } = stores.clients.getState();
+  return status === 'available' ? clients.length : null;
+}
+
+export function selectAreLimitsReadable(stores: Stores): boolean {
+  const { value: limits, loadStatus } = stores.limits.getState();
+  const isPlanUsageUnreadable =
+    limits.planEnabled && stores.dailyUsage.getState().loadStatus === 'unreadable';
+  return loadStatus !== 'corrupt' && loadStatus !== 'unreadable' && !isPlanUsageUnreadable;
+}
+
+function selectStartConditions(stores: Stores, now: Date): StartConditions {
+  const { permissions, battery } = stores.system.getState();
+  const limits = stores.limits.getValue();
+  return {
+    isOnboardingComplete: stores.settings.getValue().isOnboardingComplete,
+    permissions,
+    limits,
+    areLimitsReadable: selectAreLimitsReadable(stores),
+    battery,
+    planUsedBytes: selectPlanUsedBytes(stores, limits, now),
+  };
+}
+
+/** For a start from the widget, a schedule or Bluetooth. */
+export function selectUnattendedStartBlocker(stores: Stores, now: Date): StartBlocker | null {
+  return findStartBlocker(selectStartConditions(stores, now));
+}
+
+/** For a start from Home. Unreadable limits do not block it, because Home shows which limits apply. */
+export function selectStartBlocker(stores: Stores, now: Date): StartBlocker | null {
+  return findStartBlocker({ ...selectStartConditions(stores, now), areLimitsReadable: true });
+}

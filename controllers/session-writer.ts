@@ -1,0 +1,48 @@
+import { isSessionOpen, type Session } from '@/domain/session';
+
+import type { Context } from './context';
+
+const MIN_USAGE_WRITE_INTERVAL_MS = 10_000;
+
+type SessionChange = Partial<Session> | ((session: Session) => Session);
+
+/** Writes the session on every state change, and its usage at most every 10 s. */
+export type SessionWriter = {
+  replace(session: Session): Promise<void>;
+  save(change: SessionChange): Promise<void>;
+  /** Changes the session in memory; the change is written with the next `save` or `saveUsageIfDue`. */
+  stage(change: SessionChange): void;
+  saveUsageIfDue(): Promise<void>;
+};
+
+export function createSessionWriter({ services, stores }: Context): SessionWriter {
+  let writeElapsedMs = -Infinity;
+
+  function stage(change: SessionChange): void {
+    stores.session.stage((session) => {
+      if (session === null) return null;
+      return typeof change === 'function' ? change(session) : { ...session, ...change };
+    });
+  }
+
+  async function writeSession(): Promise<void> {
+    writeElapsedMs = services.clock.getElapsedMs();
+    await stores.session.flush();
+  }
+
+  return {
+    stage,
+    replace(session) {
+      stores.session.stage(() => session);
+      return writeSession();
+    },
+    save(change) {
+      stage(change);
+      return writeSession();
+    },
+    async saveUsageIfDue() {
+      const isDue = services.clock.getElapsedMs() - writeElapsedMs >= MIN_USAGE_WRITE_INTERVAL_MS;
+      if (isDue && isSessionOpen(stores.session.getValue())) await writeSession();
+    },
+  };
+}

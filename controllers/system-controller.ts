@@ -1,0 +1,80 @@
+import { getEnabledLimits } from '@/domain/limits';
+import { getBluetoothTriggerAddresses } from '@/domain/settings';
+import { MS_PER_MINUTE } from '@/domain/units';
+import { setChangedFields } from '@/store/set-changed-fields';
+import { isEqualJson } from '@/utils/is-equal-json';
+
+import { toTimeouts, type Context, type Wakeup } from './context';
+import { selectCapabilities, selectOpenSession } from './selectors';
+import { CONTROL_LOST_ALERT, CONTROL_LOST_ALERT_ID, MANUAL_START_ALERT_ID } from './text/notifications';
+
+const WATCH_DURATION_MS = 2 * MS_PER_MINUTE;
+
+/** Copies the phone's readings into the stores. */
+export type SystemController = {
+  readState(): Promise<void>;
+  readBattery(): Promise<void>;
+  readPermissions(): Promise<void>;
+  readWidgetCount(): Promise<void>;
+  /**
+   * Alerts at once when lost control leaves a limit or a trigger unenforceable.
+   * It never rejects, so that a stop goes ahead on the previous reading.
+   */
+  readCapabilities(): Promise<void>;
+  /** Keeps the process running while the owner is on Android's hotspot page. */
+  beginWatch(): Promise<void>;
+  endWatch(): void;
+  expireWatch(): void;
+  getWakeups(): Wakeup[];
+};
+
+export function createSystemController({ services, stores, logError }: Context): SystemController {
+  const { hotspot, notifications, clock } = services;
+
+  function needsControl(): boolean {
+    const session = selectOpenSession(stores);
+    return (
+      (session !== null && getEnabledLimits(session.limits).length > 0) ||
+      stores.schedules.getValue().some((schedule) => schedule.enabled) ||
+      getBluetoothTriggerAddresses(stores.settings.getValue()).length > 0
+    );
+  }
+
+  async function readCapabilities(): Promise<void> {
+    const previous = selectCapabilities(stores);
+    const capabilities = await hotspot.getCapabilities();
+    if (isEqualJson(capabilities, previous)) return;
+    // Staged first and written after the alert: a process kill in between repeats the alert instead of losing it.
+    stores.status.stage((status) => ({ ...status, capabilities }));
+    if (capabilities.canToggleHotspot) await notifications.dismissAlert(CONTROL_LOST_ALERT_ID);
+    else if (previous.canToggleHotspot && needsControl()) await notifications.postAlert(CONTROL_LOST_ALERT);
+  }
+
+  async function beginWatch(): Promise<void> {
+    stores.system.setState({ watchEndElapsedMs: clock.getElapsedMs() + WATCH_DURATION_MS });
+    await notifications.dismissAlert(MANUAL_START_ALERT_ID);
+  }
+
+  function endWatch(): void {
+    setChangedFields(stores.system, { watchEndElapsedMs: null });
+  }
+
+  function expireWatch(): void {
+    const { watchEndElapsedMs } = stores.system.getState();
+    if (watchEndElapsedMs !== null && clock.getElapsedMs() >= watchEndElapsedMs) endWatch();
+  }
+
+  return {
+    readState: async () => setChangedFields(stores.system, await hotspot.getState()),
+    readBattery: async () => setChangedFields(stores.system, { battery: await hotspot.getBattery() }),
+    readPermissions: async () =>
+      setChangedFields(stores.system, { permissions: await services.permissions.getPermissions() }),
+    readWidgetCount: async () =>
+      setChangedFields(stores.system, { hasWidget: (await services.background.getWidgetCount()) > 0 }),
+    readCapabilities: () => readCapabilities().catch((error) => logError('readCapabilities', error)),
+    beginWatch,
+    endWatch,
+    expireWatch,
+    getWakeups: () => toTimeouts([stores.system.getState().watchEndElapsedMs]),
+  };
+}

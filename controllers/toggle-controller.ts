@@ -1,0 +1,101 @@
+import type { StartTrigger, StopReason } from '@/domain/session';
+import type { StartBlocker } from '@/domain/start-blocker';
+
+import type { Context } from './context';
+import {
+  selectCapabilities,
+  selectOpenSession,
+  selectStartBlocker,
+  selectUnattendedStartBlocker,
+} from './selectors';
+import type { SessionController } from './session-controller';
+import type { SystemController } from './system-controller';
+import { describeStartBlocker } from './text/labels';
+import { createManualStartAlert, createRefusalNotice, createStillOnAlert } from './text/notifications';
+
+/**
+ * Turns a request from any trigger into a start, a stop, a refusal or a prompt, by preconditions and control mode.
+ * Callers reconcile with the system first.
+ */
+export type ToggleController = {
+  toggle(trigger: 'app' | 'widget'): Promise<void>;
+  turnOn(trigger: StartTrigger): Promise<void>;
+  turnOff(reason: StopReason): Promise<void>;
+  /** Opens Android's hotspot page and watches for the owner's change. */
+  openSystemPage(): Promise<void>;
+  dismissRefusal(): void;
+};
+
+type Dependencies = {
+  session: SessionController;
+  system: SystemController;
+  publishForegroundService(): Promise<void>;
+};
+
+export function createToggleController(
+  { services, stores }: Context,
+  dependencies: Dependencies,
+): ToggleController {
+  const { clock, notifications } = services;
+  const { session, system } = dependencies;
+
+  async function openSystemPage(): Promise<void> {
+    await system.beginWatch();
+    // Android allows the service to start only while the app is still in the foreground.
+    await dependencies.publishForegroundService();
+    await services.hotspot.openTetherSettings();
+  }
+
+  async function refuseStart(blocker: StartBlocker, trigger: StartTrigger): Promise<void> {
+    const lastRefusal = { blocker, trigger, at: clock.getTime().toISOString() };
+    await stores.status.update((status) => ({ ...status, lastRefusal }));
+    const { isNearbyDevicesLocation } = stores.system.getState().permissions;
+    await notifications.postNotice(
+      createRefusalNotice(trigger, describeStartBlocker(blocker, isNearbyDevicesLocation)),
+    );
+  }
+
+  async function turnOn(trigger: StartTrigger): Promise<void> {
+    if (selectOpenSession(stores)) return;
+    const isFromHome = trigger === 'app';
+    const blocker = (isFromHome ? selectStartBlocker : selectUnattendedStartBlocker)(stores, clock.getTime());
+    if (blocker) {
+      // Home derives the blocker from the same stores, and shows it beside the toggle.
+      if (!isFromHome) await refuseStart(blocker, trigger);
+    } else if (selectCapabilities(stores).canToggleHotspot) {
+      await session.start(trigger);
+    } else if (isFromHome) {
+      await openSystemPage();
+    } else {
+      await notifications.postAlert(createManualStartAlert(trigger));
+    }
+  }
+
+  async function turnOff(reason: StopReason): Promise<void> {
+    const openSession = selectOpenSession(stores);
+    if (!openSession) return;
+    const isStopping = openSession.state === 'stopping' && !openSession.isRestarting;
+    if (selectCapabilities(stores).canToggleHotspot) {
+      if (!isStopping) await session.stop(openSession.stopReason ?? reason);
+    } else if (reason === 'user' && stores.system.getState().isForeground) {
+      await openSystemPage();
+    } else {
+      // Android does not let a background process open a page, so the alert's tap does.
+      await notifications.postAlert(createStillOnAlert(openSession, reason));
+    }
+  }
+
+  async function toggle(trigger: 'app' | 'widget'): Promise<void> {
+    const openSession = selectOpenSession(stores);
+    if (!openSession) return turnOn(trigger);
+    if (openSession.state === 'starting' || openSession.state === 'stopping') return;
+    const canRetryRestart = openSession.isRestarting && selectCapabilities(stores).canToggleHotspot;
+    return canRetryRestart ? session.stop(null) : turnOff('user');
+  }
+
+  function dismissRefusal(): void {
+    stores.status.stage((status) => ({ ...status, lastRefusal: null }));
+  }
+
+  return { toggle, turnOn, turnOff, openSystemPage, dismissRefusal };
+}
