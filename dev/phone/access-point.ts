@@ -1,0 +1,60 @@
+import type { RequestResult } from '@/modules/hotspot-service/types';
+
+import { getCapabilities } from './phone-state';
+import type { Platform } from './platform';
+import type { ScheduledTask } from './virtual-clock';
+
+/** Android's tethering service, for Wi-Fi. It outlives the app's process. */
+export type AccessPoint = {
+  /** Null when the system never answers. */
+  requestStart(): { result: RequestResult } | null;
+  requestStop(): RequestResult;
+  /** A change from the system settings, a late confirmation or the system's idle shutdown. */
+  setOn(isOn: boolean): void;
+};
+
+export function createAccessPoint({ store, clock, host }: Platform): AccessPoint {
+  let transition: ScheduledTask | null = null;
+
+  function setOn(isOn: boolean): void {
+    transition?.cancel();
+    store.setState({ wifiState: isOn ? 'on' : 'off' });
+  }
+
+  function scheduleTransition(delayMs: number, finish: () => void): void {
+    transition?.cancel();
+    transition = clock.schedule(delayMs, finish);
+  }
+
+  function requestStart(): { result: RequestResult } | null {
+    const state = store.getState();
+    const { canToggleHotspot, controlMode } = getCapabilities(state);
+    if (!canToggleHotspot) return { result: 'permissionDenied' };
+    if (state.isCarrierRefusing && controlMode === 'standard') {
+      store.setState({ hasRememberedCarrierRefusal: true });
+      return { result: 'carrierRefused' };
+    }
+    const { startBehavior } = state;
+    if (startBehavior === 'stall') return null;
+    if (state.wifiState === 'on') return { result: null };
+    if (startBehavior !== 'confirm' && startBehavior !== 'noChannel') return { result: startBehavior };
+    store.setState({ wifiState: 'changing' });
+    scheduleTransition(state.startDelayMs, () => {
+      // A missing channel fails only after the request was accepted.
+      if (startBehavior === 'noChannel') host.emit('stateChanged', { errorCode: startBehavior });
+      setOn(startBehavior === 'confirm');
+    });
+    return { result: null };
+  }
+
+  function requestStop(): RequestResult {
+    const state = store.getState();
+    // Android refuses a stop without the permission silently.
+    if (!getCapabilities(state).canToggleHotspot || state.stopBehavior === 'stall') return null;
+    if (state.stopBehavior !== 'confirm') return state.stopBehavior;
+    if (state.wifiState !== 'off') scheduleTransition(state.stopDelayMs, () => setOn(false));
+    return null;
+  }
+
+  return { requestStart, requestStop, setOn };
+}

@@ -1,0 +1,39 @@
+import { isEqualJson } from '@/utils/is-equal-json';
+
+import {
+  getCapabilities,
+  getConnectedClients,
+  getPermissions,
+  getSystemState,
+  type PhoneState,
+} from './phone-state';
+import type { Platform } from './platform';
+
+/** Sends the events that Android sends when the phone's state changes, and no others. */
+export function broadcastStateChanges({ store, host }: Platform): void {
+  store.subscribe((state, previous) => {
+    function hasChanged(select: (phoneState: PhoneState) => unknown): boolean {
+      return !isEqualJson(select(state), select(previous));
+    }
+
+    if (hasChanged(getSystemState)) host.emit('stateChanged', { errorCode: null });
+    if (
+      hasChanged(({ shizukuStatus, hasRememberedCarrierRefusal }) => [
+        shizukuStatus,
+        hasRememberedCarrierRefusal,
+      ])
+    ) {
+      host.emit('capabilitiesChanged');
+    }
+    if (hasChanged(getConnectedClients) && getCapabilities(state).canReadMacAddresses)
+      host.emit('clientsChanged');
+    if (hasChanged(({ battery }) => battery) && state.ongoingNotification !== null)
+      host.emit('batteryChanged');
+
+    const isAlarmGrant =
+      getPermissions(previous).exactAlarms === 'denied' && getPermissions(state).exactAlarms === 'granted';
+    if (isAlarmGrant || state.widgetCount !== previous.widgetCount) {
+      host.dispatchHeadlessEvent({ type: 'reconcileRequested' });
+    }
+  });
+}
