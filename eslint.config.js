@@ -94,6 +94,8 @@ module.exports = defineConfig([
   { files: ['{controllers,store}/**/*.ts'], rules: restrictImports(ADAPTER_IMPORTS, REACT_IMPORTS) },
   // The entry requires the app root lazily, so that a headless start evaluates no screen.
   { files: ['index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // React Navigation's types are registered by extending an interface.
+  { files: ['app/routes.ts'], rules: { '@typescript-eslint/no-empty-object-type': 'off' } },
   { files: ['domain/**/*.ts'], rules: restrictImports(NON_DOMAIN_IMPORTS) },
   { files: ['**/*.{js,jsx,mjs}'], languageOptions: { globals: toGlobals(NODE_GLOBALS) } },
   {

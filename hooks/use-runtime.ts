@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+
+import type { Runtime } from '@/controllers/create-runtime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (runtime === null)
+    throw new Error('useRuntime requires a RuntimeContext provider, but its value is null');
+  return runtime;
+}
