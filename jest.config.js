@@ -16,6 +16,7 @@ module.exports = {
   preset: 'jest-expo/android',
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.{js,jsx,ts,tsx}'],
+  testEnvironment: '<rootDir>/test/setup/environment.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/native-mocks.js'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/setup/empty-module.js',
