@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/screen';
+
+export function AutomationScreen() {
+  return <Screen title="Automation">{null}</Screen>;
+}

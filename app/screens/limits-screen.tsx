@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { MonitoringCard } from '@/components/automation/monitoring-card';
+import { ControlModeNote } from '@/components/control-mode/control-mode-note';
+import { BatterySection } from '@/components/limits/battery-section';
+import { DataSection } from '@/components/limits/data-section';
+import { IdleSection } from '@/components/limits/idle-section';
+import { PlanSection } from '@/components/limits/plan-section';
+import { SaveLimitsFooter } from '@/components/limits/save-limits-footer';
+import { TimerSection } from '@/components/limits/timer-section';
+import { UnreadableLimitsNotice } from '@/components/limits/unreadable-limits-notice';
+import { PermissionCard } from '@/components/permissions/permission-card';
+import { Screen } from '@/components/ui/screen';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { Text } from '@/components/ui/text';
+import { useLimitsDraft } from '@/hooks/use-limits-draft';
+import { useCapabilities } from '@/hooks/use-stores';
+
+export function LimitsScreen() {
+  const navigation = useNavigation();
+  const { canToggleHotspot } = useCapabilities();
+  const form = useLimitsDraft();
+
+  return (
+    <Screen title="Limits" onBack={navigation.goBack} footer={<SaveLimitsFooter form={form} />}>
+      {canToggleHotspot ? (
+        <Text tone="muted">The hotspot turns off at the first limit it reaches.</Text>
+      ) : (
+        <ControlModeNote message="Spotkeeper alerts you at the first limit the hotspot reaches." />
+      )}
+      <UnreadableLimitsNotice />
+      <TimerSection form={form} />
+      {form.limits.timerEnabled && <PermissionCard name="exactAlarms" />}
+      <DataSection form={form} />
+      <BatterySection form={form} />
+      <PlanSection form={form} />
+      <IdleSection form={form} />
+      <Text variant="caption" tone="muted">
+        While the hotspot is on, all mobile data counts, including this phone’s own traffic and the speed
+        test.
+      </Text>
+      {!canToggleHotspot && (
+        <>
+          <SectionHeading title="In the background" />
+          <MonitoringCard />
+        </>
+      )}
+    </Screen>
+  );
+}
