@@ -1,0 +1,71 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { PermissionCard } from '@/components/permissions/permission-card';
+import { NoticeCard } from '@/components/ui/notice-card';
+import { selectActiveLimits, selectAreLimitsReadable } from '@/controllers/selectors';
+import { getBlockingPermissions } from '@/domain/start-blocker';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useStores } from '@/hooks/use-stores';
+
+import { useStartBlocker } from './use-start-blocker';
+
+const BATTERY_REFRESH_INTERVAL_MS = 5000;
+
+type LimitNoticeProps = {
+  title: string;
+  message: string;
+};
+
+function LimitNotice({ title, message }: LimitNoticeProps) {
+  const navigation = useNavigation();
+  const action = { label: 'Open limits', onPress: () => navigation.navigate('Limits') };
+  return <NoticeCard severity="warning" title={title} message={message} action={action} />;
+}
+
+function LowBatteryNotice() {
+  const { commands } = useRuntime();
+
+  // Battery events arrive only during a session, so plugging the phone in would leave the toggle disabled.
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(() => void commands.refresh(), BATTERY_REFRESH_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [commands]),
+  );
+
+  return <LimitNotice title="Battery limit reached" message="Plug your phone in, or lower the limit." />;
+}
+
+/** What keeps the hotspot from starting, and how to resolve it. */
+export function StartNotices() {
+  const blocker = useStartBlocker();
+  const areLimitsReadable = useStores(selectAreLimitsReadable);
+  const permissionNames = useStores(
+    useShallow((stores) =>
+      getBlockingPermissions(stores.system.getState().permissions, selectActiveLimits(stores)),
+    ),
+  );
+
+  return (
+    <>
+      {permissionNames.map((name) => (
+        <PermissionCard key={name} name={name} />
+      ))}
+      {blocker === 'battery' && <LowBatteryNotice />}
+      {blocker === 'plan' && (
+        <LimitNotice
+          title="Plan limit reached"
+          message="Raise the limit, or wait for your next billing cycle."
+        />
+      )}
+      {!areLimitsReadable && (
+        <LimitNotice
+          title="Your saved limits couldn’t be read"
+          message="Only the limits shown here apply. Until you save them again, the widget and schedules won’t start the hotspot."
+        />
+      )}
+    </>
+  );
+}
