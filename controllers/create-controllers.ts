@@ -18,6 +18,7 @@ import { createSystemController, type SystemController } from './system-controll
 import { createTetheringController, type TetheringController } from './tethering-controller';
 import { createToggleController, type ToggleController } from './toggle-controller';
 import { createWarningsController, type WarningsController } from './warnings-controller';
+import { createWatchController, type WatchController } from './watch-controller';
 
 export type Controllers = {
   bluetoothTrigger: BluetoothTriggerController;
@@ -36,11 +37,13 @@ export type Controllers = {
   tethering: TetheringController;
   toggle: ToggleController;
   warnings: WarningsController;
+  watch: WatchController;
 };
 
 export function createControllers(context: Context): Controllers {
   const sessionWriter = createSessionWriter(context);
   const system = createSystemController(context);
+  const watch = createWatchController(context);
   const config = createConfigController(context);
   const devices = createDevicesController(context);
   const history = createHistoryController(context, sessionWriter);
@@ -50,12 +53,13 @@ export function createControllers(context: Context): Controllers {
   const session = createSessionController(context, {
     sessionWriter,
     system,
+    watch,
     config,
     history,
     meter,
     publishForegroundService,
   });
-  const toggle = createToggleController(context, { session, system, publishForegroundService });
+  const toggle = createToggleController(context, { session, watch, publishForegroundService });
   return {
     bluetoothTrigger: createBluetoothTriggerController(context, { sessionWriter, system, toggle }),
     config,
@@ -73,5 +77,6 @@ export function createControllers(context: Context): Controllers {
     tethering: createTetheringController(context),
     toggle,
     warnings: createWarningsController(context, { sessionWriter, meter }),
+    watch,
   };
 }

@@ -3,8 +3,8 @@ import { RECORD_NAMES } from '@/store/create-stores';
 import type { Context } from './context';
 import type { Controllers } from './create-controllers';
 
-/** A failed step leaves its wakeup overdue, and must not be retried in a busy loop. */
-const FAILED_STEP_RETRY_MS = 1000;
+/** A wakeup that is still overdue after settling, because its step failed, must not spin in a busy loop. */
+const OVERDUE_RETRY_MS = 250;
 
 type Steps = Record<string, () => unknown>;
 
@@ -17,20 +17,17 @@ export type Reconciler = {
 
 export function createReconciler({ services, stores }: Context, controllers: Controllers): Reconciler {
   const { system, session, sessionWriter, history, config, devices, meter, limits, warnings } = controllers;
-  const { bluetoothTrigger, tethering, surfaces, diagnostics } = controllers;
+  const { watch, bluetoothTrigger, tethering, surfaces, diagnostics } = controllers;
 
-  /** One failing system call must not keep a later step from enforcing a limit. Returns false if any step failed. */
-  async function runSteps(steps: Steps): Promise<boolean> {
-    let isSuccessful = true;
+  /** One failing system call must not keep a later step from enforcing a limit. */
+  async function runSteps(steps: Steps): Promise<void> {
     for (const [name, step] of Object.entries(steps)) {
       try {
         await step();
       } catch (error) {
         diagnostics.logError(name, error);
-        isSuccessful = false;
       }
     }
-    return isSuccessful;
   }
 
   async function followSystem(): Promise<void> {
@@ -72,18 +69,18 @@ export function createReconciler({ services, stores }: Context, controllers: Con
     }
   }
 
-  function setTimer(minDelayMs: number): void {
-    const wakeups = [system, session, meter, limits, warnings, bluetoothTrigger, devices, tethering].flatMap(
+  function setTimer(): void {
+    const wakeups = [watch, session, meter, limits, warnings, bluetoothTrigger, devices, tethering].flatMap(
       (controller) => controller.getWakeups(),
     );
     if (wakeups.length === 0) return services.background.clearTimer();
     const delayMs = Math.min(...wakeups.map((wakeup) => wakeup.elapsedMs)) - services.clock.getElapsedMs();
     const keepsCpuAwake = wakeups.some((wakeup) => wakeup.keepsCpuAwake);
-    services.background.setTimer(Math.max(minDelayMs, Math.ceil(delayMs)), keepsCpuAwake);
+    services.background.setTimer(delayMs > 0 ? Math.ceil(delayMs) : OVERDUE_RETRY_MS, keepsCpuAwake);
   }
 
   async function settle(): Promise<void> {
-    const isSuccessful = await runSteps({
+    await runSteps({
       followSystem,
       refreshClients: devices.refreshClientsIfDue,
       pollCounters: meter.pollIfDue,
@@ -91,7 +88,7 @@ export function createReconciler({ services, stores }: Context, controllers: Con
       stopAfterDisconnect: bluetoothTrigger.stopIfDue,
       postWarnings: warnings.postDueWarnings,
       followTethers: tethering.followSystem,
-      expireWatch: system.expireWatch,
+      expireWatch: watch.expireWatch,
       publishDeadlineAlarm: surfaces.publishDeadlineAlarm,
       publishWidget: surfaces.publishWidget,
       publishBluetoothTrigger: surfaces.publishBluetoothTrigger,
@@ -101,7 +98,7 @@ export function createReconciler({ services, stores }: Context, controllers: Con
       // Last, because stopping the service lets Android freeze the process.
       publishForegroundService: surfaces.publishForegroundService,
     });
-    setTimer(isSuccessful ? 0 : FAILED_STEP_RETRY_MS);
+    setTimer();
   }
 
   return { reconcile, settle };

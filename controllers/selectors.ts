@@ -15,6 +15,11 @@ export function selectOpenSession(stores: Stores): Session | null {
   return isSessionOpen(session) ? session : null;
 }
 
+/** True while the app waits for the owner to make a change on Android's hotspot page. */
+export function selectIsOnSystemPage(stores: Stores): boolean {
+  return stores.status.getValue().watch?.reason === 'systemPage';
+}
+
 /** An open session's own limits, or else those of the next start. */
 export function selectActiveLimits(stores: Stores): LimitSettings {
   return selectOpenSession(stores)?.limits ?? stores.limits.getValue();

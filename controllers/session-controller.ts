@@ -20,11 +20,17 @@ import type { ConfigController } from './config-controller';
 import { toTimeouts, type Context, type Wakeup } from './context';
 import type { HistoryController } from './history-controller';
 import type { MeterController } from './meter-controller';
-import { selectCapabilities, selectOpenSession } from './selectors';
+import {
+  selectAreLimitsReadable,
+  selectCapabilities,
+  selectIsOnSystemPage,
+  selectOpenSession,
+} from './selectors';
 import type { SessionWriter } from './session-writer';
 import type { SystemController } from './system-controller';
 import { STILL_ON_MESSAGE, SYSTEM_ERROR_MESSAGES } from './text/labels';
-import { createStillOnAlert, MANUAL_START_ALERT_ID } from './text/notifications';
+import { createStillOnAlert, LIMITS_UNREADABLE_ALERT, MANUAL_START_ALERT_ID } from './text/notifications';
+import type { WatchController } from './watch-controller';
 
 /** The session state machine. It issues requests, and changes to On or Off only on the system's word. */
 export type SessionController = {
@@ -45,6 +51,7 @@ export type SessionController = {
 type Dependencies = {
   sessionWriter: SessionWriter;
   system: SystemController;
+  watch: WatchController;
   config: ConfigController;
   history: HistoryController;
   meter: MeterController;
@@ -54,7 +61,7 @@ type Dependencies = {
 export function createSessionController(context: Context, dependencies: Dependencies): SessionController {
   const { services, stores, getNow } = context;
   const { hotspot, clock, notifications } = services;
-  const { sessionWriter, system, config, history, meter } = dependencies;
+  const { sessionWriter, system, watch, config, history, meter } = dependencies;
 
   function getConfirmationDeadline(): number {
     return clock.getElapsedMs() + CONFIRMATION_TIMEOUT_MS;
@@ -101,6 +108,14 @@ export function createSessionController(context: Context, dependencies: Dependen
     return session;
   }
 
+  async function adoptSession(): Promise<Session> {
+    const { loadStatus } = stores.session.getState();
+    const mayReplaceLostSession = loadStatus === 'corrupt' || loadStatus === 'unreadable';
+    if (mayReplaceLostSession || !selectAreLimitsReadable(stores))
+      await notifications.postAlert(LIMITS_UNREADABLE_ALERT);
+    return openSession('external');
+  }
+
   async function start(trigger: StartTrigger): Promise<void> {
     const firstConfig = await config.prepareFirstStart();
     await openSession(trigger);
@@ -109,6 +124,7 @@ export function createSessionController(context: Context, dependencies: Dependen
   }
 
   async function stop(reason: StopReason | null): Promise<void> {
+    if (selectOpenSession(stores)?.state === 'starting') await watch.beginWatch('lateStart');
     await sessionWriter.save({
       state: 'stopping',
       stopReason: reason,
@@ -120,13 +136,14 @@ export function createSessionController(context: Context, dependencies: Dependen
   }
 
   async function closeSession(change: (session: Session) => Session): Promise<void> {
-    system.endWatch();
     await sessionWriter.save(change);
+    if (selectIsOnSystemPage(stores)) watch.endWatch();
     await history.finalizeSession();
   }
 
   async function failStart(cause: SystemErrorCode | 'timeout'): Promise<void> {
     if (selectOpenSession(stores)?.state !== 'starting') return;
+    if (cause === 'timeout') await watch.beginWatch('lateStart');
     const { time } = getNow();
     await closeSession((session) => ({
       ...endSession(session, 'error', time),
@@ -166,7 +183,7 @@ export function createSessionController(context: Context, dependencies: Dependen
       const now = getNow();
       sessionWriter.stage((current) => beginMetering(current, counters, now));
     }
-    system.endWatch();
+    watch.endWatch();
     await sessionWriter.save(
       session.state === 'starting' ? { state: 'on', isRestarting: false, actionDeadlineElapsedMs: null } : {},
     );
@@ -177,7 +194,7 @@ export function createSessionController(context: Context, dependencies: Dependen
   function inferEndReason(session: Session): EndReason {
     if (session.stopReason) return session.stopReason;
     if (clock.getElapsedMs() >= (getTimerDeadlineElapsedMs(session) ?? Infinity)) return 'timer';
-    return stores.system.getState().watchEndElapsedMs === null ? 'system' : 'user';
+    return selectIsOnSystemPage(stores) ? 'user' : 'system';
   }
 
   async function confirmOff(session: Session): Promise<void> {
@@ -217,7 +234,7 @@ export function createSessionController(context: Context, dependencies: Dependen
 
     const { wifiState } = stores.system.getState();
     const session = selectOpenSession(stores);
-    if (wifiState === 'on') await confirmOn(session ?? (await openSession('external')));
+    if (wifiState === 'on') await confirmOn(session ?? (await adoptSession()));
     else if (wifiState === 'off' && session) await confirmOff(session);
 
     const pendingSession = selectOpenSession(stores);

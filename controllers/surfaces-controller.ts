@@ -80,7 +80,7 @@ export function createSurfacesController(
   function getOngoingNotification(): OngoingNotification | null {
     const session = selectOpenSession(stores);
     if (session) return createSessionNotification(createSessionView(session));
-    const isWatching = stores.system.getState().watchEndElapsedMs !== null;
+    const isWatching = stores.status.getValue().watch !== null;
     return isWatching || stores.settings.getValue().isMonitoringEnabled ? WATCHING_NOTIFICATION : null;
   }
 

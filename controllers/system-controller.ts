@@ -1,14 +1,11 @@
 import { getEnabledLimits } from '@/domain/limits';
 import { getBluetoothTriggerAddresses } from '@/domain/settings';
-import { MS_PER_MINUTE } from '@/domain/units';
 import { setChangedFields } from '@/store/set-changed-fields';
 import { isEqualJson } from '@/utils/is-equal-json';
 
-import { toTimeouts, type Context, type Wakeup } from './context';
+import type { Context } from './context';
 import { selectCapabilities, selectOpenSession } from './selectors';
-import { CONTROL_LOST_ALERT, CONTROL_LOST_ALERT_ID, MANUAL_START_ALERT_ID } from './text/notifications';
-
-const WATCH_DURATION_MS = 2 * MS_PER_MINUTE;
+import { CONTROL_LOST_ALERT, CONTROL_LOST_ALERT_ID } from './text/notifications';
 
 /** Copies the phone's readings into the stores. */
 export type SystemController = {
@@ -21,15 +18,10 @@ export type SystemController = {
    * It never rejects, so that a stop goes ahead on the previous reading.
    */
   readCapabilities(): Promise<void>;
-  /** Keeps the process running while the owner is on Android's hotspot page. */
-  beginWatch(): Promise<void>;
-  endWatch(): void;
-  expireWatch(): void;
-  getWakeups(): Wakeup[];
 };
 
 export function createSystemController({ services, stores, logError }: Context): SystemController {
-  const { hotspot, notifications, clock } = services;
+  const { hotspot, notifications } = services;
 
   function needsControl(): boolean {
     const session = selectOpenSession(stores);
@@ -50,20 +42,6 @@ export function createSystemController({ services, stores, logError }: Context):
     else if (previous.canToggleHotspot && needsControl()) await notifications.postAlert(CONTROL_LOST_ALERT);
   }
 
-  async function beginWatch(): Promise<void> {
-    stores.system.setState({ watchEndElapsedMs: clock.getElapsedMs() + WATCH_DURATION_MS });
-    await notifications.dismissAlert(MANUAL_START_ALERT_ID);
-  }
-
-  function endWatch(): void {
-    setChangedFields(stores.system, { watchEndElapsedMs: null });
-  }
-
-  function expireWatch(): void {
-    const { watchEndElapsedMs } = stores.system.getState();
-    if (watchEndElapsedMs !== null && clock.getElapsedMs() >= watchEndElapsedMs) endWatch();
-  }
-
   return {
     readState: async () => setChangedFields(stores.system, await hotspot.getState()),
     readBattery: async () => setChangedFields(stores.system, { battery: await hotspot.getBattery() }),
@@ -72,9 +50,5 @@ export function createSystemController({ services, stores, logError }: Context):
     readWidgetCount: async () =>
       setChangedFields(stores.system, { hasWidget: (await services.background.getWidgetCount()) > 0 }),
     readCapabilities: () => readCapabilities().catch((error) => logError('readCapabilities', error)),
-    beginWatch,
-    endWatch,
-    expireWatch,
-    getWakeups: () => toTimeouts([stores.system.getState().watchEndElapsedMs]),
   };
 }

@@ -11,7 +11,7 @@ export async function routeHeadlessEvent(
   { stores }: Context,
   controllers: Controllers,
 ): Promise<void> {
-  const { toggle, limits, system, bluetoothTrigger } = controllers;
+  const { toggle, limits, watch, bluetoothTrigger } = controllers;
   switch (event.type) {
     case 'toggleRequested':
       return toggle.toggle('widget');
@@ -22,7 +22,7 @@ export async function routeHeadlessEvent(
     case 'extendRequested':
       return limits.extendTimer(event.sessionId);
     case 'systemPageOpened':
-      return system.beginWatch();
+      return watch.beginWatch('systemPage');
     case 'bluetoothConnected':
       return bluetoothTrigger.handleConnected(event.address);
     case 'bluetoothDisconnected':

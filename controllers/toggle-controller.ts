@@ -9,9 +9,9 @@ import {
   selectUnattendedStartBlocker,
 } from './selectors';
 import type { SessionController } from './session-controller';
-import type { SystemController } from './system-controller';
 import { describeStartBlocker } from './text/labels';
 import { createManualStartAlert, createRefusalNotice, createStillOnAlert } from './text/notifications';
+import type { WatchController } from './watch-controller';
 
 /**
  * Turns a request from any trigger into a start, a stop, a refusal or a prompt, by preconditions and control mode.
@@ -28,7 +28,7 @@ export type ToggleController = {
 
 type Dependencies = {
   session: SessionController;
-  system: SystemController;
+  watch: WatchController;
   publishForegroundService(): Promise<void>;
 };
 
@@ -37,10 +37,10 @@ export function createToggleController(
   dependencies: Dependencies,
 ): ToggleController {
   const { clock, notifications } = services;
-  const { session, system } = dependencies;
+  const { session, watch } = dependencies;
 
   async function openSystemPage(): Promise<void> {
-    await system.beginWatch();
+    await watch.beginWatch('systemPage');
     // Android allows the service to start only while the app is still in the foreground.
     await dependencies.publishForegroundService();
     await services.hotspot.openTetherSettings();

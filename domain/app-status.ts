@@ -6,6 +6,13 @@ import { capabilitiesSchema, MINIMUM_CAPABILITIES } from './system';
 
 const problemSchema = z.enum(['readFailed', 'writeFailed', 'unexpectedError']);
 
+const watchSchema = z.object({
+  /** The owner is on Android's hotspot page, or a start that the app gave up on may still be confirmed. */
+  reason: z.enum(['systemPage', 'lateStart']),
+  bootCount: z.number(),
+  endElapsedMs: z.number(),
+});
+
 /** What one process must tell the next. */
 export const appStatusSchema = z.object({
   /** The latest reading. Comparing with it detects control that was lost while the process was dead. */
@@ -14,6 +21,7 @@ export const appStatusSchema = z.object({
   lastRefusal: z
     .object({ blocker: z.enum(START_BLOCKERS), trigger: startTriggerSchema, at: z.string().datetime() })
     .nullable(),
+  watch: watchSchema.nullable(),
   /** Shown as toasts on the next foreground. */
   pendingProblems: z.array(problemSchema),
   /** The cycle and amount for which the 80% warning was posted. */
@@ -21,12 +29,14 @@ export const appStatusSchema = z.object({
 });
 
 export type AppStatus = z.infer<typeof appStatusSchema>;
+export type Watch = z.infer<typeof watchSchema>;
 export type Problem = z.infer<typeof problemSchema>;
 
 export const DEFAULT_APP_STATUS: AppStatus = {
   capabilities: MINIMUM_CAPABILITIES,
   hasStartedBefore: false,
   lastRefusal: null,
+  watch: null,
   pendingProblems: [],
   planWarningKey: null,
 };

@@ -114,6 +114,13 @@ export const METERING_FAILED_ALERT: Alert = {
   tapAction: 'openSystemPage',
 };
 
+export const LIMITS_UNREADABLE_ALERT: Alert = {
+  id: 'limits-unreadable',
+  title: 'Check your hotspot limits',
+  body: 'The hotspot is on, and your saved limits or usage couldn’t be read. Tap to check them.',
+  tapAction: 'openApp',
+};
+
 function createWarning(session: Session, title: string, body: string): NotificationContent {
   return { id: `warning-${session.id}`, title, body };
 }

@@ -62,7 +62,8 @@ function describeNearestLimit({ session, readings, deadlineText, canToggleHotspo
 
 function createWidgetState(fields: Omit<WidgetState, 'stateLabel' | 'contentDescription'>): WidgetState {
   const stateLabel = STATE_LABELS[fields.state];
-  return { ...fields, stateLabel, contentDescription: `Hotspot: ${stateLabel}. ${fields.detail}` };
+  const sentences = [`Hotspot: ${stateLabel}`, fields.detail, fields.networkName, fields.limitLabel];
+  return { ...fields, stateLabel, contentDescription: sentences.filter(Boolean).join('. ') };
 }
 
 export function createSessionWidgetState(view: SessionView, networkName: string | null): WidgetState {

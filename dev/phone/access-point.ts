@@ -49,8 +49,9 @@ export function createAccessPoint({ store, clock, host }: Platform): AccessPoint
 
   function requestStop(): RequestResult {
     const state = store.getState();
-    // Android refuses a stop without the permission silently.
-    if (!getCapabilities(state).canToggleHotspot || state.stopBehavior === 'stall') return null;
+    if (!getCapabilities(state).canToggleHotspot) return 'permissionDenied';
+    // Android can also ignore a stop without any error.
+    if (state.stopBehavior === 'stall') return null;
     if (state.stopBehavior !== 'confirm') return state.stopBehavior;
     if (state.wifiState !== 'off') scheduleTransition(state.stopDelayMs, () => setOn(false));
     return null;

@@ -40,7 +40,7 @@ function guardServices(services: Services, isAlive: () => boolean, onCall: (name
     method: (...parameters: unknown[]) => unknown,
   ): unknown {
     return (...parameters: unknown[]) => {
-      if (isAlive()) onCall(`${serviceName}.${name}`);
+      if (isAlive() && name !== 'addListener') onCall(`${serviceName}.${name}`);
       if (isAlive()) return method(...parameters);
       return SYNCHRONOUS_METHODS.includes(name) ? undefined : new Promise(() => undefined);
     };
