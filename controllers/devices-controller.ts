@@ -17,6 +17,8 @@ import { selectCapabilities, selectOpenSession } from './selectors';
 const VISIBLE_REFRESH_INTERVAL_MS = 5000;
 const FOREGROUND_PROBE_INTERVAL_MS = 15_000;
 const BACKGROUND_PROBE_INTERVAL_MS = MS_PER_MINUTE;
+/** Probes pause while the CPU sleeps. An older result no longer counts as the current list. */
+const MAX_PROBE_AGE_MS = 2 * BACKGROUND_PROBE_INTERVAL_MS;
 
 export type RenameResult = 'saved' | 'tooLong' | 'notRemembered' | 'storageFailed';
 
@@ -117,7 +119,8 @@ export function createDevicesController(context: Context): DevicesController {
       return;
     }
     const isFromOtherSource = readSource !== null && readSource !== source;
-    const isUnmaintained = !isListLive() && getRefreshIntervalMs() === Infinity;
+    const isProbeExpired = clock.getElapsedMs() - readStartElapsedMs > MAX_PROBE_AGE_MS;
+    const isUnmaintained = !isListLive() && (getRefreshIntervalMs() === Infinity || isProbeExpired);
     if (status === 'hotspotOff' || isFromOtherSource || isUnmaintained) {
       readSource = null;
       await storeClients('unknown', []);

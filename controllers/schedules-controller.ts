@@ -34,9 +34,17 @@ export function createSchedulesController(context: Context, toggle: ToggleContro
   const { services, stores } = context;
   const { clock } = services;
 
-  function setAlarm(now: Date): Promise<void> {
-    const nextRun = findNextRun(stores.schedules.getValue(), now);
-    return services.background.setScheduleAlarm(nextRun?.runTime.getTime() ?? null);
+  /** The alarm of an unreadable list is left as it is; the next reconciliation reads the list again. */
+  function isListUnreadable(): boolean {
+    return stores.schedules.getState().loadStatus === 'unreadable';
+  }
+
+  function setAlarm(schedules: Schedule[], now: Date): Promise<void> {
+    const { dueAction, missedRuns } = resolveSchedules(schedules, now);
+    // An edit can precede a late alarm. The alarm that replaces it must not skip the overdue run.
+    const isOverdue = dueAction !== null || missedRuns.length > 0;
+    const alarmTime = isOverdue ? now : findNextRun(schedules, now)?.runTime;
+    return services.background.setScheduleAlarm(alarmTime?.getTime() ?? null);
   }
 
   async function reportMissedRuns(missedRuns: ScheduleRun[], now: Date): Promise<void> {
@@ -50,11 +58,10 @@ export function createSchedulesController(context: Context, toggle: ToggleContro
   }
 
   async function runDueSchedules(): Promise<void> {
-    // The alarm of an unreadable list is left as it is; the next reconciliation reads the list again.
-    if (stores.schedules.getState().loadStatus === 'unreadable') return;
+    if (isListUnreadable()) return;
     const now = clock.getTime();
     const { schedules, dueAction, missedRuns } = resolveSchedules(stores.schedules.getValue(), now);
-    await setAlarm(now);
+    await setAlarm(schedules, now);
     if (dueAction === 'on') await toggle.turnOn('schedule');
     if (dueAction === 'off') await toggle.turnOff('schedule');
     await reportMissedRuns(missedRuns, now);
@@ -66,7 +73,7 @@ export function createSchedulesController(context: Context, toggle: ToggleContro
     updater: (schedules: Schedule[]) => Schedule[],
   ): Promise<ScheduleSaveResult> {
     const isSaved = await stores.schedules.update(updater);
-    await setAlarm(clock.getTime());
+    if (!isListUnreadable()) await setAlarm(stores.schedules.getValue(), clock.getTime());
     return isSaved ? 'saved' : 'storageFailed';
   }
 

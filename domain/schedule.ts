@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { max } from 'date-fns/max';
 import { subDays } from 'date-fns/subDays';
 import { z } from 'zod/v3';
 
@@ -68,15 +70,38 @@ export function getNextRunTime(timing: ScheduleTiming, afterTime: Date): Date | 
 
 function findUnresolvedOccurrence(schedule: Schedule, afterTime: Date): Occurrence | null {
   const occurrence = findOccurrence(schedule, afterTime);
-  return occurrence && occurrence.date === schedule.lastOccurrenceDate
-    ? findOccurrence(schedule, occurrence.runTime)
-    : occurrence;
+  const isResolved = schedule.oneOffDate === null && occurrence?.date === schedule.lastOccurrenceDate;
+  return occurrence && isResolved ? findOccurrence(schedule, occurrence.runTime) : occurrence;
 }
 
 export function findScheduleError(timing: ScheduleTiming, now: Date): ScheduleError | null {
   if (timing.oneOffDate === null) return timing.weekdays.length === 0 ? 'noWeekday' : null;
   if (timing.weekdays.length > 0) return 'weekdaysAndDate';
   return getNextRunTime(timing, now) === null ? 'pastTime' : null;
+}
+
+/** By time of day. Ties are ordered by fields that enabling does not change, so that rows keep their position. */
+export function sortSchedules(schedules: Schedule[]): Schedule[] {
+  const getSortKey = ({ time, oneOffDate, id }: Schedule): string => `${time} ${oneOffDate ?? ''} ${id}`;
+  return [...schedules].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+function canShareDay(first: ScheduleTiming, second: ScheduleTiming): boolean {
+  if (first.oneOffDate !== null && second.oneOffDate !== null) return first.oneOffDate === second.oneOffDate;
+  const getWeekdays = ({ weekdays, oneOffDate }: ScheduleTiming): number[] =>
+    oneOffDate === null ? weekdays : [parseLocalDate(oneOffDate).getDay()];
+  return getWeekdays(first).some((weekday) => getWeekdays(second).includes(weekday));
+}
+
+/** Whether `draft` is a start that shares a minute with an enabled stop among `schedules`. */
+export function isOverriddenByStop(draft: ScheduleDraft, schedules: Schedule[]): boolean {
+  return (
+    draft.action === 'on' &&
+    schedules.some(
+      (other) =>
+        other.enabled && other.action === 'off' && other.time === draft.time && canShareDay(draft, other),
+    )
+  );
 }
 
 /** Chronological; within a minute, "off" comes last. */
@@ -106,19 +131,30 @@ function isMissed({ runTime }: ScheduleRun, now: Date): boolean {
   return now.getTime() - runTime.getTime() > MAX_LATENESS_MS;
 }
 
+/** After the clock is set back, a cursor in the future would silence the schedule until that time. */
+function rewindSchedule(schedule: Schedule, now: Date): Schedule {
+  const hasRunToday = schedule.lastRunAt !== null && isSameDay(schedule.lastRunAt, now);
+  return {
+    ...schedule,
+    resolvedUntil: now.toISOString(),
+    // An occurrence that only a wrong clock has passed is still to come.
+    lastOccurrenceDate: hasRunToday ? schedule.lastOccurrenceDate : null,
+  };
+}
+
+function getSearchStartTime(schedule: Schedule, now: Date): Date {
+  // An enabled one-off is unresolved, even when a zone change has moved it to before the cursor.
+  if (schedule.oneOffDate !== null) return new Date(0);
+  return max([schedule.resolvedUntil, subDays(now, MAX_LOOKBACK_DAY_COUNT)]);
+}
+
 function resolveSchedule(schedule: Schedule, now: Date): { schedule: Schedule; runs: ScheduleRun[] } {
   if (!schedule.enabled) return { schedule, runs: [] };
-  const resolvedUntil = new Date(schedule.resolvedUntil);
-  // After the clock is set back, a cursor in the future would silence the schedule until that time.
-  if (resolvedUntil > now) return { schedule: { ...schedule, resolvedUntil: now.toISOString() }, runs: [] };
+  if (new Date(schedule.resolvedUntil) > now) return { schedule: rewindSchedule(schedule, now), runs: [] };
 
-  const lookbackStart = subDays(now, MAX_LOOKBACK_DAY_COUNT);
   const runs: ScheduleRun[] = [];
   let resolved = schedule;
-  let occurrence = findUnresolvedOccurrence(
-    schedule,
-    schedule.oneOffDate === null && resolvedUntil < lookbackStart ? lookbackStart : resolvedUntil,
-  );
+  let occurrence = findUnresolvedOccurrence(schedule, getSearchStartTime(schedule, now));
   while (occurrence && occurrence.runTime <= now) {
     const run = { action: schedule.action, runTime: occurrence.runTime };
     runs.push(run);

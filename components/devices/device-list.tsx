@@ -1,0 +1,33 @@
+import { useClockFormat } from '@/hooks/use-clock-format';
+import { useCapabilities, useStores } from '@/hooks/use-stores';
+import { useToday } from '@/hooks/use-today';
+
+import { DeviceCard } from './device-card';
+
+type DeviceListProps = {
+  onRename: (mac: string) => void;
+  onBlock: (mac: string) => void;
+};
+
+/** The connected devices whose MAC address is known. */
+export function DeviceList({ onRename, onBlock }: DeviceListProps) {
+  const clients = useStores((stores) => stores.clients.getState().clients);
+  const { canBlockClients } = useCapabilities();
+  const { uses24HourClock } = useClockFormat();
+  const today = useToday();
+
+  return clients.map(
+    ({ mac, ip }) =>
+      mac !== null && (
+        <DeviceCard
+          key={mac}
+          mac={mac}
+          ip={ip}
+          today={today}
+          uses24HourClock={uses24HourClock}
+          onRename={onRename}
+          onBlock={canBlockClients ? onBlock : undefined}
+        />
+      ),
+  );
+}

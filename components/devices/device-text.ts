@@ -1,0 +1,40 @@
+import type { IconName } from '@/components/ui/icon';
+import { isRandomizedMac, type ConnectedDevice } from '@/domain/devices';
+
+const GENERIC_ICON: IconName = 'hardware-chip-outline';
+
+/** Tablets come first: "Galaxy-Tab" also matches the phone pattern. */
+const ICON_PATTERNS: [RegExp, IconName][] = [
+  [/ipad|tablet|\btab\b|kindle/i, 'tablet-portrait-outline'],
+  [/laptop|book|thinkpad|desktop|computer|\bpc\b/i, 'laptop-outline'],
+  [/phone|android|pixel|galaxy|redmi|oneplus/i, 'phone-portrait-outline'],
+];
+
+export const RANDOMIZED_ADDRESS_NOTE =
+  'A device that randomizes its address can come back under a new one. To keep it out for good, change the password.';
+
+export function getDeviceName(device: ConnectedDevice | undefined): string {
+  return device?.customName ?? 'Unnamed';
+}
+
+/** Tells unnamed devices apart, in a sentence or a TalkBack label. */
+export function identifyDevice(mac: string, device: ConnectedDevice | undefined): string {
+  return device?.customName ?? device?.hostname ?? formatMac(mac);
+}
+
+export function formatMac(mac: string): string {
+  return mac.toUpperCase();
+}
+
+/** Android does not report a device's type, so only its name or hostname can suggest one. */
+export function getDeviceIcon(device: ConnectedDevice | undefined): IconName {
+  const names = `${device?.customName ?? ''} ${device?.hostname ?? ''}`;
+  return ICON_PATTERNS.find(([pattern]) => pattern.test(names))?.[1] ?? GENERIC_ICON;
+}
+
+export function describeBlocking(mac: string): string {
+  const effect = 'It’s disconnected and can’t join again until you unblock it.';
+  return isRandomizedMac(mac)
+    ? `${effect} This device uses a randomized address, so it can come back under a new one.`
+    : effect;
+}

@@ -1,0 +1,43 @@
+import { FlatList, View } from 'react-native';
+
+import { sortSchedules, type Schedule } from '@/domain/schedule';
+import { useClockFormat } from '@/hooks/use-clock-format';
+import { useToday } from '@/hooks/use-today';
+
+import { NextRunLine } from './next-run-line';
+import { ScheduleNotices } from './schedule-notices';
+import { ScheduleRow, type ScheduleHandlers } from './schedule-row';
+
+type ScheduleListProps = ScheduleHandlers & {
+  schedules: Schedule[];
+};
+
+export function ScheduleList({ schedules, onEdit, onEnabledChange, onDelete }: ScheduleListProps) {
+  const today = useToday();
+  const { uses24HourClock, firstWeekday } = useClockFormat();
+
+  return (
+    <FlatList
+      data={sortSchedules(schedules)}
+      keyExtractor={(schedule) => schedule.id}
+      contentContainerClassName="gap-3 pb-4"
+      ListHeaderComponent={
+        <View className="gap-3 px-4">
+          <NextRunLine />
+          <ScheduleNotices />
+        </View>
+      }
+      renderItem={({ item: schedule }) => (
+        <ScheduleRow
+          schedule={schedule}
+          today={today}
+          uses24HourClock={uses24HourClock}
+          firstWeekday={firstWeekday}
+          onEdit={onEdit}
+          onEnabledChange={onEnabledChange}
+          onDelete={onDelete}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { Chip } from 'react-native-paper';
+
+import { playSelectionHaptic } from '@/components/ui/haptics';
+import { RADII, SIZES, TYPE_SCALE } from '@/constants/theme';
+import { useThemeColors } from '@/hooks/use-theme';
+
+import { getOrderedWeekdays } from './schedule-text';
+
+type WeekdayChipsProps = {
+  weekdays: number[];
+  firstWeekday: number;
+  onChange: (weekdays: number[]) => void;
+};
+
+export function WeekdayChips({ weekdays, firstWeekday, onChange }: WeekdayChipsProps) {
+  const colors = useThemeColors();
+
+  function toggleWeekday(weekday: number) {
+    playSelectionHaptic();
+    onChange(
+      weekdays.includes(weekday)
+        ? weekdays.filter((other) => other !== weekday)
+        : [...weekdays, weekday].sort(),
+    );
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-[3px]">
+      {getOrderedWeekdays(firstWeekday).map(({ weekday, name }) => {
+        const isSelected = weekdays.includes(weekday);
+        return (
+          <Chip
+            key={weekday}
+            accessibilityLabel={name}
+            selected={isSelected}
+            showSelectedCheck={false}
+            selectedColor={isSelected ? colors.onSelected : colors.textMuted}
+            onPress={() => toggleWeekday(weekday)}
+            style={[styles.chip, { backgroundColor: isSelected ? colors.selected : colors.raised }]}
+            textStyle={styles.label}
+          >
+            {name.slice(0, 3)}
+          </Chip>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, minWidth: SIZES.touch, borderWidth: 0, borderRadius: RADII.button },
+  // The label's margins set the height of Paper's touch target.
+  label: {
+    ...TYPE_SCALE.body,
+    flexGrow: 1,
+    marginLeft: 0,
+    marginRight: 0,
+    marginVertical: (SIZES.touch - TYPE_SCALE.body.lineHeight) / 2,
+    textAlign: 'center',
+  },
+});
