@@ -1,5 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { selectConfirmedSession } from '@/components/usage/session-row';
+import { UsageList } from '@/components/usage/usage-list';
+import { selectActiveLimits } from '@/controllers/selectors';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useStores } from '@/hooks/use-stores';
+import type { Stores } from '@/store/create-stores';
+
+function selectHistoryStatus(stores: Stores): 'unreadable' | 'empty' | 'available' {
+  const records = [stores.dailyUsage.getState(), stores.sessionHistory.getState()];
+  if (records.some(({ loadStatus }) => loadStatus === 'unreadable')) return 'unreadable';
+  const hasHistory = records.some(({ value }) => value.length > 0);
+  return hasHistory || selectConfirmedSession(stores) ? 'available' : 'empty';
+}
 
 export function UsageScreen() {
-  return <Screen title="Usage">{null}</Screen>;
+  const navigation = useNavigation();
+  const { commands } = useRuntime();
+  const status = useStores(selectHistoryStatus);
+  const hasPlanLimit = useStores((stores) => selectActiveLimits(stores).planEnabled);
+
+  return (
+    <Screen title="Usage" onBack={navigation.goBack} scrollable={status !== 'available'}>
+      {status === 'available' && <UsageList />}
+      {status === 'empty' && (
+        <EmptyState
+          icons={['calendar-outline', 'bar-chart-outline', 'pie-chart-outline']}
+          title="No usage yet"
+          message="Turn the hotspot on, and you’ll see its data per day and each session here."
+          action={{
+            label: hasPlanLimit ? 'Review your plan limit' : 'Set a plan limit',
+            onPress: () => navigation.navigate('Limits'),
+          }}
+        />
+      )}
+      {status === 'unreadable' && (
+        <EmptyState
+          icons={['calendar-outline', 'alert-circle-outline', 'bar-chart-outline']}
+          title="Usage couldn’t be read"
+          message="Nothing has been deleted. If trying again doesn’t help, restart your phone."
+          action={{ label: 'Try again', onPress: commands.refresh }}
+        />
+      )}
+    </Screen>
+  );
 }
