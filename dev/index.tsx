@@ -1,41 +1,27 @@
 import { registerRootComponent } from 'expo';
-import { Suspense, use } from 'react';
+import type { ReactElement } from 'react';
 
-import { AppRoot } from '@/app/app-root';
-
-import { setUpPhone } from './phone/set-up-phone';
+import { startPreview } from './panel/preview';
+import { Simulator } from './panel/simulator';
+import { UnknownScenario } from './panel/unknown-scenario';
 import { SCENARIOS } from './scenarios';
-import { FRESH_INSTALL } from './scenarios/onboarding';
-import { createNavigationState } from './scenarios/scenario';
 
-const TICK_MS = 100;
+const DEFAULT_SCENARIO_NAME = 'fresh-install';
 
-const scenario =
-  SCENARIOS[new URLSearchParams(window.location.search).get('scenario') ?? ''] ?? FRESH_INSTALL;
-const phone = setUpPhone(scenario);
+function startScenario(name: string): ReactElement {
+  const scenario = Object.hasOwn(SCENARIOS, name) ? SCENARIOS[name] : undefined;
+  if (!scenario) return <UnknownScenario name={name} />;
 
-// The screenshot script and the browser tests read these.
-Object.assign(window, { scenarioNames: Object.keys(SCENARIOS), phone });
-
-async function launchApp() {
-  await scenario.prepare?.(phone);
-  const runtime = await phone.openApp();
-  if (!scenario.isClockPaused) setInterval(() => void phone.advanceTime(TICK_MS), TICK_MS);
-  return runtime;
+  const preview = startPreview(name, scenario);
+  // The screenshot script and the browser tests read these.
+  Object.assign(window, { scenarioNames: Object.keys(SCENARIOS), phone: preview.phone });
+  return <Simulator preview={preview} />;
 }
 
-const runtimePromise = launchApp();
-
-function App() {
-  return (
-    <AppRoot runtime={use(runtimePromise)} initialNavigationState={createNavigationState(scenario.route)} />
-  );
-}
+const rootElement = startScenario(
+  new URLSearchParams(window.location.search).get('scenario') || DEFAULT_SCENARIO_NAME,
+);
 
 registerRootComponent(function DevRoot() {
-  return (
-    <Suspense>
-      <App />
-    </Suspense>
-  );
+  return rootElement;
 });

@@ -1,0 +1,42 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MetricCard, MetricRow } from '@/components/ui/metric-card';
+import type { SpeedTestPhase } from '@/domain/speed-test';
+import { useStores } from '@/hooks/use-stores';
+
+import { describePhaseValue, formatPhaseValue, PHASE_DISPLAYS } from './speed-text';
+
+/** In a narrower window, a unit would wrap for some values only, and move the Cancel button during a test. */
+const MIN_INLINE_UNIT_WIDTH = 360;
+
+export function SpeedMetrics() {
+  return (
+    <MetricRow>
+      <PhaseCard phase="download" />
+      <PhaseCard phase="upload" />
+      <PhaseCard phase="latency" />
+    </MetricRow>
+  );
+}
+
+type PhaseCardProps = {
+  phase: SpeedTestPhase;
+};
+
+function PhaseCard({ phase }: PhaseCardProps) {
+  const value = useStores((stores) => stores.speedTest.getState().values[phase]);
+  const { width, fontScale } = useWindowDimensions();
+  const { label, unit, tone } = PHASE_DISPLAYS[phase];
+  const isUnitInline = width / fontScale >= MIN_INLINE_UNIT_WIDTH;
+
+  return (
+    <MetricCard
+      label={label}
+      tone={tone}
+      unit={isUnitInline ? unit : undefined}
+      caption={isUnitInline ? undefined : unit}
+      value={formatPhaseValue(phase, value)}
+      accessibilityLabel={describePhaseValue(phase, value)}
+    />
+  );
+}
