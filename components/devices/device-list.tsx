@@ -1,6 +1,6 @@
 import { useClockFormat } from '@/hooks/use-clock-format';
 import { useCapabilities, useStores } from '@/hooks/use-stores';
-import { useToday } from '@/hooks/use-today';
+import { useCurrentDay } from '@/hooks/use-current-day';
 
 import { DeviceCard } from './device-card';
 
@@ -14,7 +14,7 @@ export function DeviceList({ onRename, onBlock }: DeviceListProps) {
   const clients = useStores((stores) => stores.clients.getState().clients);
   const { canBlockClients } = useCapabilities();
   const { uses24HourClock } = useClockFormat();
-  const today = useToday();
+  const today = useCurrentDay();
 
   return clients.map(
     ({ mac, ip }) =>

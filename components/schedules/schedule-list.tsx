@@ -2,7 +2,7 @@ import { FlatList, View } from 'react-native';
 
 import { sortSchedules, type Schedule } from '@/domain/schedule';
 import { useClockFormat } from '@/hooks/use-clock-format';
-import { useToday } from '@/hooks/use-today';
+import { useCurrentDay } from '@/hooks/use-current-day';
 
 import { NextRunLine } from './next-run-line';
 import { ScheduleNotices } from './schedule-notices';
@@ -13,7 +13,7 @@ type ScheduleListProps = ScheduleHandlers & {
 };
 
 export function ScheduleList({ schedules, onEdit, onEnabledChange, onDelete }: ScheduleListProps) {
-  const today = useToday();
+  const today = useCurrentDay();
   const { uses24HourClock, firstWeekday } = useClockFormat();
 
   return (
