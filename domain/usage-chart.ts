@@ -11,7 +11,7 @@ export const AXIS_STEP_COUNT = 2;
 
 /** More bars than this are under 3 dp wide on a 320 dp screen. */
 const MAX_BAR_COUNT = 62;
-const ROUND_AMOUNTS = [1, 2, 3, 5, 10, 15, 20, 30, 50, 100, 150, 200, 300, 400, 500];
+const ROUND_AMOUNTS = [1, 1.5, 2, 3, 5, 7.5, 10, 15, 20, 30, 50, 75, 100, 150, 200, 300, 400, 500];
 const AXIS_STEPS = [BYTES_PER_MB, BYTES_PER_GB].flatMap((unit) =>
   ROUND_AMOUNTS.map((amount) => amount * unit),
 );

@@ -26,7 +26,7 @@ export function LimitsScreen() {
       {canToggleHotspot ? (
         <Text tone="muted">The hotspot turns off at the first limit it reaches.</Text>
       ) : (
-        <ControlModeNote message="Spotkeeper alerts you at the first limit the hotspot reaches." />
+        <ControlModeNote message="Spotkeeper alerts you when a limit is reached." />
       )}
       <UnreadableLimitsNotice />
       <TimerSection form={form} />

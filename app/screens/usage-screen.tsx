@@ -2,19 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { selectConfirmedSession } from '@/components/usage/session-row';
 import { UsageList } from '@/components/usage/usage-list';
+import { selectHistoryStatus } from '@/components/usage/usage-selectors';
 import { selectActiveLimits } from '@/controllers/selectors';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useStores } from '@/hooks/use-stores';
-import type { Stores } from '@/store/create-stores';
-
-function selectHistoryStatus(stores: Stores): 'unreadable' | 'empty' | 'available' {
-  const records = [stores.dailyUsage.getState(), stores.sessionHistory.getState()];
-  if (records.some(({ loadStatus }) => loadStatus === 'unreadable')) return 'unreadable';
-  const hasHistory = records.some(({ value }) => value.length > 0);
-  return hasHistory || selectConfirmedSession(stores) ? 'available' : 'empty';
-}
 
 export function UsageScreen() {
   const navigation = useNavigation();

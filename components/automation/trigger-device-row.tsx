@@ -36,7 +36,7 @@ export function TriggerDeviceRow({ name, isChosen, isUnpaired, onToggle }: Trigg
         <Text variant={isChosen ? 'bodyStrong' : 'body'}>{name}</Text>
         {isUnpaired && (
           <Text variant="caption" tone="warning">
-            No longer paired. Pair it again, or tap to remove it.
+            No longer paired. Pair it again or untick it.
           </Text>
         )}
       </View>

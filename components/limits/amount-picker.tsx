@@ -75,7 +75,6 @@ export function AmountPicker({ form, kind }: AmountPickerProps) {
           onChangeText={(value) => form.updateDraft(kind, { text: value })}
           inputMode="numeric"
           autoFocus={hasChosenCustom}
-          selectTextOnFocus
           suffix={error ? format.unit : formatSuffix(format, amount)}
           error={error}
         />

@@ -14,7 +14,7 @@ const SHORTEST_MONTH_DAY_COUNT = 28;
 
 const CYCLE_OPTIONS = [
   { value: 'monthly', label: 'Monthly' },
-  { value: 'interval', label: 'Every few days' },
+  { value: 'interval', label: 'Other length' },
 ] as const;
 
 export function BillingCycleFields({ form }: LimitSectionProps) {
@@ -44,7 +44,6 @@ function MonthlyFields({ form }: LimitSectionProps) {
       value={form.draft.plan.startDayText}
       onChangeText={(startDayText) => form.updateDraft('plan', { startDayText })}
       inputMode="numeric"
-      selectTextOnFocus
       suffix="of the month"
       hint={isClamped ? 'In a shorter month, it starts on the last day.' : undefined}
       error={describeFieldError(form.errors, 'startDay')}
@@ -70,7 +69,6 @@ function IntervalFields({ form }: LimitSectionProps) {
         value={form.draft.plan.dayCountText}
         onChangeText={(dayCountText) => form.updateDraft('plan', { dayCountText })}
         inputMode="numeric"
-        selectTextOnFocus
         suffix="days"
         error={describeFieldError(form.errors, 'dayCount')}
       />

@@ -1,4 +1,4 @@
-import { selectOpenSession } from '@/controllers/selectors';
+import { selectConfirmedSession } from '@/components/usage/usage-selectors';
 import { getUsedBytes } from '@/domain/data-usage';
 import { useCapabilities, useStores } from '@/hooks/use-stores';
 import { formatBytes } from '@/utils/format';
@@ -10,7 +10,7 @@ import { describeLimitEffect } from './limit-text';
 export function DataSection({ form }: LimitSectionProps) {
   const effect = describeLimitEffect(useCapabilities().canToggleHotspot);
   const usedText = useStores((stores) => {
-    const session = selectOpenSession(stores);
+    const session = selectConfirmedSession(stores);
     return session && formatBytes(getUsedBytes(session.usage));
   });
 

@@ -1,21 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
-import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Switch } from '@/components/ui/switch';
 import type { LimitKind } from '@/domain/limits';
 import type { LimitsForm } from '@/hooks/use-limits-draft';
 
+import { LIMIT_ICONS } from './limit-icons';
 import { LIMIT_TITLES } from './limit-text';
-
-export const LIMIT_ICONS: Record<LimitKind, IconName> = {
-  timer: 'timer-outline',
-  data: 'swap-vertical-outline',
-  battery: 'battery-half-outline',
-  plan: 'pie-chart-outline',
-  idle: 'moon-outline',
-};
 
 export type LimitSectionProps = { form: LimitsForm };
 

@@ -18,7 +18,6 @@ export function PlanSection({ form }: LimitSectionProps) {
         value={form.draft.plan.gbText}
         onChangeText={(gbText) => form.updateDraft('plan', { gbText })}
         inputMode="decimal"
-        selectTextOnFocus
         suffix="GB"
         error={describeFieldError(form.errors, 'planGb')}
       />
@@ -26,7 +25,7 @@ export function PlanSection({ form }: LimitSectionProps) {
       <Divider />
       {!form.invalidKinds.includes('plan') && <PlanProgress limits={form.limits} />}
       <Text variant="caption" tone="muted">
-        Counts only the time that the hotspot was on, so your carrier’s total will be higher.
+        Counts only the time that the hotspot was on, so your carrier’s total can be higher.
       </Text>
     </LimitCard>
   );

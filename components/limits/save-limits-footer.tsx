@@ -49,12 +49,12 @@ export function SaveLimitsFooter({ form }: LimitSectionProps) {
           Correct {formatList(invalidKinds.map((kind) => LIMIT_TITLES[kind]))} to save.
         </Text>
       )}
-      {isValid && status === 'failed' && (
-        <Text variant="caption" tone="error" className="text-center">
-          Not saved. These limits may be lost when the app closes.
-        </Text>
-      )}
-      <Button label="Save" disabled={!isValid} loading={status === 'saving'} onPress={requestSave} />
+      <Button
+        label={status === 'failed' ? 'Try saving again' : 'Save'}
+        disabled={!isValid}
+        loading={status === 'saving'}
+        onPress={requestSave}
+      />
       {exceededKind && (
         <ExceededLimitDialog
           visible={status === 'confirming'}

@@ -1,4 +1,4 @@
-import { selectOpenSession } from '@/controllers/selectors';
+import { selectConfirmedSession } from '@/components/usage/usage-selectors';
 import { applyLimits, getTimerDeadlineElapsedMs, type Instant } from '@/domain/session';
 import { useNow } from '@/hooks/use-now';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -25,7 +25,7 @@ export function TimerSection({ form }: LimitSectionProps) {
   const now = useNow(CLOCK_INTERVAL_MS);
   const { limits, errors } = form;
   const deadlineElapsedMs = useStores((stores) => {
-    const session = selectOpenSession(stores);
+    const session = selectConfirmedSession(stores);
     return session && getTimerDeadlineElapsedMs(applyLimits(session, limits));
   });
 

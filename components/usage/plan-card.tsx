@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { LIMIT_ICONS } from '@/components/limits/limit-card';
+import { LIMIT_ICONS } from '@/components/limits/limit-icons';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { selectActiveLimits } from '@/controllers/selectors';

@@ -1,21 +1,22 @@
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { LIMIT_ICONS } from '@/components/limits/limit-card';
+import { LIMIT_ICONS } from '@/components/limits/limit-icons';
 import { Card } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/tone';
-import { selectOpenSession } from '@/controllers/selectors';
 import { END_REASON_LABELS } from '@/controllers/text/labels';
 import { getUsedBytes } from '@/domain/data-usage';
-import { getMeteredDurationMs, type EndReason, type Session } from '@/domain/session';
+import { getMeteredDurationMs, type EndReason } from '@/domain/session';
 import type { SessionSummary } from '@/domain/usage-history';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useStores } from '@/hooks/use-stores';
 import type { Stores } from '@/store/create-stores';
 import { capitalizeText, formatBytes, formatDayAndTime, formatDuration } from '@/utils/format';
+
+import { selectConfirmedSession } from './usage-selectors';
 
 const END_REASON_ICONS: Record<EndReason, IconName> = {
   ...LIMIT_ICONS,
@@ -86,13 +87,6 @@ export function EndedSessionRow({ summary, today }: EndedSessionRowProps) {
       }
     />
   );
-}
-
-/** The open session, once the system has confirmed it. */
-export function selectConfirmedSession(stores: Stores): Session | null {
-  const session = selectOpenSession(stores);
-  const isReconciled = stores.system.getState().startupPhase === 'ready';
-  return isReconciled && session?.startedElapsedMs !== null ? session : null;
 }
 
 function selectOpenSessionFields(stores: Stores) {

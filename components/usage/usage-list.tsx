@@ -7,7 +7,8 @@ import { useRecord, useStores } from '@/hooks/use-stores';
 
 import { PeriodSummary } from './period-summary';
 import { PlanCard } from './plan-card';
-import { EndedSessionRow, OpenSessionRow, selectConfirmedSession } from './session-row';
+import { EndedSessionRow, OpenSessionRow } from './session-row';
+import { selectConfirmedSession } from './usage-selectors';
 
 /** The whole Usage screen scrolls as one list, so that its 200 sessions are virtualized. */
 export function UsageList() {

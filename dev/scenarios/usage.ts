@@ -60,6 +60,7 @@ function createPlanScenario(planGb: number, planCycle: LimitSettings['planCycle'
 
 export const USAGE_SCENARIOS: Record<string, Scenario> = {
   'usage-empty': { route: 'Usage' },
+  'usage-no-plan': { route: 'Usage', records: USAGE_RECORDS },
   'usage-week': createPlanScenario(10, { kind: 'monthly', startDay: 22 }),
   'usage-plan-at-risk': createPlanScenario(6, { kind: 'monthly', startDay: 22 }),
   'usage-one-day-cycle': createPlanScenario(0.1, { kind: 'interval', startDate: '2027-01-01', dayCount: 1 }),
