@@ -1,3 +1,6 @@
+// First, because NativeWind's web runtime throws when the dev server inserts this stylesheet after it.
+import '@/global.css';
+
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 

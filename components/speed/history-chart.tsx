@@ -41,7 +41,7 @@ export function HistoryChart({ results }: HistoryChartProps) {
       role="img"
       aria-label={`Chart: download ${describeRange(downloadRates)}, upload ${describeRange(uploadRates)}`}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      className="pointer-events-none h-[104px] overflow-hidden"
+      className="pointer-events-none h-[112px] overflow-hidden pt-2"
     >
       {plotWidth > 0 && (
         <LineChart

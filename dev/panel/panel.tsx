@@ -38,16 +38,22 @@ export function Panel({ onClose }: PanelProps) {
         />
       </header>
       <div className="simulator-sections">
-        <WidgetSection />
-        <NotificationsSection />
-        <SystemPagesSection />
-        <ProcessSection />
-        <HotspotSection />
-        <NetworkSection />
-        <ClockSection />
-        <AccessSection />
-        <BatterySection />
-        <BluetoothSection />
+        <div>
+          <WidgetSection />
+          <NotificationsSection />
+          <SystemPagesSection />
+          <ProcessSection />
+        </div>
+        <div>
+          <ClockSection />
+          <HotspotSection />
+          <NetworkSection />
+        </div>
+        <div>
+          <AccessSection />
+          <BatterySection />
+          <BluetoothSection />
+        </div>
       </div>
     </aside>
   );

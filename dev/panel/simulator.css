@@ -145,7 +145,8 @@
   width: 220px;
 }
 .simulator-sections {
-  columns: 250px;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(250px, 1fr));
   column-gap: 12px;
 }
 .simulator-section {
@@ -156,7 +157,6 @@
   padding: 12px 14px;
   border-radius: 12px;
   background: rgb(var(--color-card));
-  break-inside: avoid;
 }
 .simulator-section h3 {
   color: rgb(var(--color-primary-text));
@@ -192,7 +192,7 @@
   }
   .simulator-panel {
     position: static;
-    flex: 0 1 900px;
+    flex: 0 1 980px;
     height: min(888px, 100%);
     padding-right: 24px;
   }
@@ -281,7 +281,7 @@
 }
 .simulator-widget-text {
   display: grid;
-  flex: 1 1 auto;
+  flex: 1 1 0;
   min-width: 0;
 }
 .simulator-widget-text strong {

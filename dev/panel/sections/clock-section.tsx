@@ -6,8 +6,8 @@ import { usePreview, usePreviewState } from '../use-preview';
 
 const STEP_DURATIONS_MS = {
   '+15 s': 15_000,
-  '+1 min': MS_PER_MINUTE,
-  '+5 min': 5 * MS_PER_MINUTE,
+  '+1 m': MS_PER_MINUTE,
+  '+5 m': 5 * MS_PER_MINUTE,
   '+1 h': 60 * MS_PER_MINUTE,
 };
 

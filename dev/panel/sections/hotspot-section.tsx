@@ -48,7 +48,7 @@ export function HotspotSection() {
         onChange={(behavior) => phone.update({ stopBehavior: behavior })}
       />
       <Checkbox
-        label="Carrier refuses (Standard mode)"
+        label="Carrier refuses Standard mode"
         checked={isCarrierRefusing}
         onChange={(isRefusing) => phone.update({ isCarrierRefusing: isRefusing })}
       />

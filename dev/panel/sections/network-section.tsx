@@ -67,12 +67,12 @@ export function NetworkSection() {
         onChange={(isConnected) => phone.update({ isCableConnected: isConnected })}
       />
       <Select
-        label="Speed test outcome"
+        label="Speed test"
         value={outcomeName ?? 'From the scenario'}
         options={OUTCOME_NAMES.map((name) => [name, name] as const)}
         onChange={(name) => phone.update({ speedTestOutcome: SPEED_TEST_OUTCOMES[name] })}
       />
-      <p className="simulator-note">Any server address works: nothing is sent.</p>
+      <p className="simulator-note">Any server address works here.</p>
     </Section>
   );
 }
