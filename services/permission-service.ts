@@ -1,5 +1,10 @@
 import { openSettings } from 'expo-linking';
-import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import {
+  AndroidImportance,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-notifications';
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 
 import type { PermissionName, Permissions, PermissionStatus } from '@/domain/permissions';
@@ -15,6 +20,8 @@ export type PermissionService = {
 
 const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, NEARBY_WIFI_DEVICES } =
   PermissionsAndroid.PERMISSIONS;
+/** The native module creates this channel. */
+const ALERTS_CHANNEL_ID = 'alerts';
 const API_LEVEL = Number(Platform.Version);
 const IS_NEARBY_DEVICES_LOCATION = API_LEVEL < 33;
 
@@ -35,18 +42,27 @@ async function getRuntimeStatus([permission]: Permission[]): Promise<PermissionS
   return (await PermissionsAndroid.check(permission)) ? 'granted' : 'denied';
 }
 
+/** Android drops the alerts of a blocked channel, and in `manual` mode they are all that enforces a limit. */
+async function getNotificationStatus(): Promise<PermissionStatus> {
+  const [{ granted }, channel] = await Promise.all([
+    getPermissionsAsync(),
+    getNotificationChannelAsync(ALERTS_CHANNEL_ID),
+  ]);
+  return granted && channel?.importance !== AndroidImportance.NONE ? 'granted' : 'denied';
+}
+
 async function getPermissions(): Promise<Permissions> {
   const [nearbyDevices, bluetooth, notifications, specialPermissions] = await Promise.all([
     getRuntimeStatus(RUNTIME_PERMISSIONS.nearbyDevices),
     getRuntimeStatus(RUNTIME_PERMISSIONS.bluetooth),
-    getPermissionsAsync(),
+    getNotificationStatus(),
     nativeModule.getSpecialPermissions(),
   ]);
   return {
     ...specialPermissions,
     nearbyDevices,
     bluetooth,
-    notifications: notifications.granted ? 'granted' : 'denied',
+    notifications,
     isNearbyDevicesLocation: IS_NEARBY_DEVICES_LOCATION,
   };
 }
@@ -58,8 +74,9 @@ function openPermissionSettings(name: PermissionName): Promise<void> {
 async function requestPermission(name: PermissionName): Promise<void> {
   if (isSpecialPermission(name)) return openPermissionSettings(name);
   if (name === 'notifications') {
-    // Before Android 13 there is no prompt: notifications are on unless they were turned off in settings.
-    const canPrompt = API_LEVEL >= 33 && (await getPermissionsAsync()).canAskAgain;
+    // Only settings can unblock a channel, and before Android 13 there is no prompt at all.
+    const { granted, canAskAgain } = await getPermissionsAsync();
+    const canPrompt = API_LEVEL >= 33 && !granted && canAskAgain;
     await (canPrompt ? requestPermissionsAsync() : openSettings());
     return;
   }

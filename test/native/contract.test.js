@@ -146,3 +146,9 @@ test('alerts use the notification id of expo-notifications, so either can replac
   const [expoId] = findAll(delegateSource, /ANDROID_NOTIFICATION_ID = (\d+)/g);
   expect(findAll(kotlinText, /ALERT_NOTIFICATION_ID = (\d+)/g)).toEqual([expoId]);
 });
+
+test('the permission service checks the channel that alerts use', () => {
+  const pattern = /ALERTS_CHANNEL_ID = ["'](\w+)["']/g;
+  const [checkedId] = findAll(readModuleFile('../../services/permission-service.ts'), pattern);
+  expect(findAll(kotlinText, pattern)).toEqual([checkedId]);
+});
