@@ -10,7 +10,7 @@ export function IdleSection({ form }: LimitSectionProps) {
   const isClientListUnavailable = useStores((stores) => stores.clients.getState().status === 'unavailable');
 
   return (
-    <LimitCard form={form} kind="idle" subtitle={`${effect} with no devices`}>
+    <LimitCard form={form} kind="idle" subtitle={`${effect} if nobody is connected`}>
       <AmountPicker form={form} kind="idle" />
       {isClientListUnavailable && (
         <Text variant="caption" tone="warning">
