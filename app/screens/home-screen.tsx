@@ -2,6 +2,7 @@ import { ActiveLimits } from '@/components/home/active-limits';
 import { ControlModeLine } from '@/components/home/control-mode-line';
 import { ExtendTimerButton } from '@/components/home/extend-timer-button';
 import { HomeLinks } from '@/components/home/home-links';
+import { HomeSkeleton } from '@/components/home/home-skeleton';
 import { HotspotStatus } from '@/components/home/hotspot-status';
 import { HotspotToggle } from '@/components/home/hotspot-toggle';
 import { NetworkCard } from '@/components/home/network-card';
@@ -18,7 +19,7 @@ export function HomeScreen() {
     <Screen title="Hotspot" headerAccessory={isPhoneChecked && <ExtendTimerButton />}>
       <HotspotToggle />
       <HotspotStatus />
-      {isPhoneChecked && (
+      {isPhoneChecked ? (
         <>
           <SessionNotice />
           <StartNotices />
@@ -28,6 +29,8 @@ export function HomeScreen() {
           <ControlModeLine />
           <HomeLinks />
         </>
+      ) : (
+        <HomeSkeleton />
       )}
     </Screen>
   );

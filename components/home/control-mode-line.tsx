@@ -3,7 +3,7 @@ import { CONTROL_MODE_LABELS } from '@/controllers/text/labels';
 import { useCapabilities } from '@/hooks/use-stores';
 
 const CONSEQUENCES = {
-  standard: 'Android keeps the name and password',
+  standard: 'Android sets name and password',
   manual: 'you turn the hotspot on and off',
 };
 
@@ -13,5 +13,5 @@ export function ControlModeLine() {
   if (controlMode === 'privileged') return null;
 
   const detail = shizukuStatus === 'notRunning' ? 'Shizuku isn’t running' : CONSEQUENCES[controlMode];
-  return <ControlModeNote message={`${CONTROL_MODE_LABELS[controlMode]}: ${detail}`} />;
+  return <ControlModeNote message={`${CONTROL_MODE_LABELS[controlMode]} mode: ${detail}`} />;
 }

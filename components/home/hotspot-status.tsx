@@ -27,10 +27,11 @@ const HEADLINES: Record<HomeState, { label: string; tone: Tone }> = {
 function selectPrompt(stores: Stores, blocker: StartBlocker | null): string | null {
   if (blocker)
     return describeStartBlocker(blocker, stores.system.getState().permissions.isNearbyDevicesLocation);
+  const state = selectHomeState(stores);
   const canToggle = selectCanToggle(stores);
   const isWatching = !canToggle && selectIsOnSystemPage(stores);
 
-  switch (selectHomeState(stores)) {
+  switch (state) {
     case 'checking':
       return 'Asking Android whether the hotspot is on';
     case 'starting':
@@ -44,7 +45,8 @@ function selectPrompt(stores: Stores, blocker: StartBlocker | null): string | nu
     case 'off':
     case 'startFailed':
       if (isWatching) return 'Waiting for you to turn it on in Android’s settings';
-      return canToggle ? 'Tap to start sharing' : 'Tap to open Android’s hotspot settings';
+      if (!canToggle) return 'Tap to open Android’s hotspot settings';
+      return state === 'off' ? 'Tap to start sharing' : 'The hotspot is off';
   }
 }
 

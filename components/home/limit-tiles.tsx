@@ -73,7 +73,7 @@ export function DataTile({ limits, canStop, onPress }: LimitViewProps) {
   function getCaption(): string {
     if (usedBytes === null) return canStop ? 'then stops' : 'then alerts';
     const limitText = `${canStop ? 'of' : 'alerts at'} ${formatBytes(limitBytes)}`;
-    return isUpstreamWifi ? `${limitText}\nOn Wi-Fi: no mobile data in use` : limitText;
+    return isUpstreamWifi ? `${limitText}\nno mobile data in use` : limitText;
   }
 
   return (

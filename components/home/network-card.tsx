@@ -18,8 +18,8 @@ function describeNetwork(config: NetworkConfig | null, canConfigure: boolean): N
     return canConfigure
       ? {
           icon: 'key-outline',
-          title: 'Name and password',
-          subtitle: 'Created on first start, or set your own',
+          title: 'Your network',
+          subtitle: 'Named on first start, or set it up now',
         }
       : { icon: 'key-outline', title: 'Confirm your network', subtitle: 'Needed for the QR code' };
   }

@@ -43,7 +43,7 @@ function StillOnNotice({ cause }: { cause: string }) {
   const { commands } = useRuntime();
   const canToggle = useStores(selectCanToggle);
   const nextStep = canToggle
-    ? 'Android hasn’t turned it off, so it can still use data. Spotkeeper keeps trying.'
+    ? 'Until Android confirms, it can still use data. Spotkeeper keeps trying.'
     : 'Only you can turn it off, in Android’s settings.';
 
   return (

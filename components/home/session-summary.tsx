@@ -16,7 +16,7 @@ export function OpenSessionSummary() {
   const durationText = formatDuration(elapsedMs - (startedElapsedMs ?? elapsedMs));
 
   return (
-    <Text tone="muted" tabular className="text-center">
+    <Text tone="muted" className="text-center">
       Sharing for {durationText} · {clientCountText ?? 'Looking for devices…'}
     </Text>
   );

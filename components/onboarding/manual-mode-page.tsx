@@ -19,7 +19,7 @@ export function ManualModePage({ onNext, ...stepProps }: PageProps) {
           icon="toggle-outline"
           iconTone="primary"
           title="You flip the switch"
-          subtitle="Spotkeeper takes you to Android’s hotspot settings"
+          subtitle="One tap opens Android’s settings"
         />
         <ListRow
           icon="notifications-outline"
@@ -31,7 +31,7 @@ export function ManualModePage({ onNext, ...stepProps }: PageProps) {
           icon="shield-checkmark-outline"
           iconTone="success"
           title="Full control is possible"
-          subtitle="With the free Shizuku app. Home shows you how"
+          subtitle="With the free Shizuku app, any time"
         />
       </Card>
     </OnboardingLayout>

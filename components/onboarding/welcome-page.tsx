@@ -31,7 +31,7 @@ export function WelcomePage({ onNext, ...stepProps }: PageProps) {
           icon="shield-checkmark-outline"
           iconTone="success"
           title="Keep it private"
-          subtitle="No account. Your data stays on this phone"
+          subtitle="No account, no tracking"
         />
       </Card>
     </OnboardingLayout>

@@ -26,10 +26,9 @@ export function SetupSheet({ visible, onClose }: SetupSheetProps) {
   }
 
   return (
-    <>
-      <BottomSheet visible={visible} title="Hotspot setup" onDismiss={requestClose}>
-        <SetupForm onDirtyChange={setIsDirty} onSaved={closeSheet} />
-      </BottomSheet>
+    <BottomSheet visible={visible} title="Hotspot setup" onDismiss={requestClose}>
+      <SetupForm onDirtyChange={setIsDirty} onSaved={closeSheet} />
+      {/* Inside the sheet, so that its portal mounts later and is drawn on top. */}
       <ConfirmDialog
         visible={isDiscardVisible}
         title="Discard your changes?"
@@ -40,6 +39,6 @@ export function SetupSheet({ visible, onClose }: SetupSheetProps) {
         onConfirm={closeSheet}
         onCancel={() => setIsDiscardVisible(false)}
       />
-    </>
+    </BottomSheet>
   );
 }

@@ -12,7 +12,11 @@ export function AvailabilityNotice() {
     <NoticeCard
       severity="warning"
       title={`The hotspot is ${state}`}
-      message="Guests can join once it’s on."
+      message={
+        state === 'off'
+          ? 'Turn it on from Home so that guests can join.'
+          : 'Guests can join only while it’s on.'
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
+import { MAX_POLL_INTERVAL_MS } from '@/domain/limits';
 import { toLocalDate } from '@/domain/local-date';
-import { BYTES_PER_GB, MS_PER_MINUTE } from '@/domain/units';
+import { BYTES_PER_GB, BYTES_PER_MB, MS_PER_MINUTE } from '@/domain/units';
 
 import { startSharing } from '../phone/set-up-phone';
 import type { SimulatedPhone } from '../phone/simulated-phone';
@@ -13,16 +14,22 @@ const LONG_NAME_CONFIG = { ...SAMPLE_CONFIG, ssid: 'WWWWMMMMWWWWMMMMWWWWMMMMWWWW
 export function createHomeScenario({ state, records, limits, ...scenario }: Scenario = {}): Scenario {
   return {
     ...scenario,
-    state: { systemConfig: SAMPLE_CONFIG, clients: [LAPTOP, GUEST_PHONE], trafficMbps: 0.77, ...state },
+    state: { systemConfig: SAMPLE_CONFIG, clients: [LAPTOP, GUEST_PHONE], ...state },
     records: { config: SAMPLE_CONFIG, ...records },
     limits: { ...SESSION_LIMITS, ...limits },
   };
 }
 
-export function shareForMinutes(minuteCount: number) {
+/** Devices join only for the last poll interval, because the app polls far less often without them. */
+function createSharingSteps(minuteCount: number, usedMb: number) {
   return async (phone: SimulatedPhone): Promise<void> => {
+    const { clients } = phone.getState();
+    await phone.update({ clients: [] });
     await startSharing(phone);
-    await phone.advanceTime(minuteCount * MS_PER_MINUTE);
+    await phone.advanceTime(minuteCount * MS_PER_MINUTE - MAX_POLL_INTERVAL_MS);
+    await phone.update({ clients });
+    phone.counters.addBytes(usedMb * BYTES_PER_MB);
+    await phone.advanceTime(MAX_POLL_INTERVAL_MS);
   };
 }
 
@@ -33,7 +40,7 @@ async function pressToggle(phone: SimulatedPhone): Promise<void> {
 }
 
 async function requestStop(phone: SimulatedPhone): Promise<void> {
-  await shareForMinutes(11)(phone);
+  await createSharingSteps(3, 24)(phone);
   await pressToggle(phone);
 }
 
@@ -47,15 +54,15 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
   'home-off': createHomeScenario(),
   'home-checking': createHomeScenario({ state: { binderDelayMs: 3000 }, isClockPaused: true }),
   'home-starting': createHomeScenario({ prepare: pressToggle, isClockPaused: true }),
-  'home-on': createHomeScenario({ prepare: shareForMinutes(11.3) }),
+  'home-on': createHomeScenario({ prepare: createSharingSteps(11.3, 62) }),
   'home-stopping': createHomeScenario({ prepare: requestStop, isClockPaused: true }),
-  'home-ended': createHomeScenario({ limits: { dataMb: 50 }, prepare: shareForMinutes(12) }),
+  'home-ended': createHomeScenario({ limits: { dataMb: 50 }, prepare: createSharingSteps(9, 50) }),
   'home-start-failed': createHomeScenario({ state: { startBehavior: 'noChannel' }, prepare: startSharing }),
   'home-stop-failed': createHomeScenario({ state: { stopBehavior: 'internalError' }, prepare: requestStop }),
   'home-all-limits': createHomeScenario({
     limits: { planEnabled: true, idleEnabled: true },
     records: createPlanRecords(3.2),
-    prepare: shareForMinutes(11.3),
+    prepare: createSharingSteps(6, 62),
   }),
   'home-wifi-upstream': createHomeScenario({
     state: {
@@ -64,9 +71,9 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
       isClientListUnavailable: true,
       systemConfig: LONG_NAME_CONFIG,
     },
-    prepare: shareForMinutes(4),
+    prepare: createSharingSteps(1, 0),
   }),
-  'home-offline': createHomeScenario({ state: { upstream: 'none' }, prepare: shareForMinutes(1) }),
+  'home-offline': createHomeScenario({ state: { upstream: 'none' }, prepare: createSharingSteps(1, 0) }),
   'home-permission-denied': {
     state: { systemConfig: SAMPLE_CONFIG, deniedPermissions: ['nearbyDevices'] },
     records: { config: SAMPLE_CONFIG },
@@ -87,6 +94,6 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
   'home-manual-limit': createHomeScenario({
     mode: 'manual',
     limits: { dataMb: 50 },
-    prepare: shareForMinutes(12),
+    prepare: createSharingSteps(1, 54),
   }),
 };

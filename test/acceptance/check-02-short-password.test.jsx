@@ -6,7 +6,7 @@ import { CONTROL_MODES, setUpPhone } from '../support/phone';
 async function enterWpa2Password(mode, password) {
   const phone = setUpPhone({ mode });
   await renderApp(phone);
-  await pressControl(phone, /Name and password|Confirm your network/);
+  await pressControl(phone, /your network/i);
   await enterText(phone, 'Network name', 'Cabin');
   await pressControl(phone, 'Open', 'radio');
   await pressControl(phone, 'WPA2', 'radio');

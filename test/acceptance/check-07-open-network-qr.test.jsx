@@ -9,7 +9,7 @@ import { CONTROL_MODES, setUpPhone } from '../support/phone';
 test.each(CONTROL_MODES)('check 7: in %s mode, an open network’s QR code has no password', async (mode) => {
   const phone = setUpPhone({ mode });
   await renderApp(phone);
-  await pressControl(phone, /Name and password|Confirm your network/);
+  await pressControl(phone, /your network/i);
   await enterText(phone, 'Network name', 'Guest');
   await enterText(phone, 'Password', 'discarded-password');
   await pressControl(phone, 'Open', 'radio');

@@ -11,7 +11,7 @@ async function openSheet(setup = createHomeScenario(), prepare = undefined) {
   const phone = setUpPhone(setup);
   await prepare?.(phone);
   await renderApp(phone);
-  await pressControl(phone, /Spotkeeper-7K4M|Name and password|Confirm your network/);
+  await pressControl(phone, /Spotkeeper-7K4M|your network/i);
   return phone;
 }
 
