@@ -20,6 +20,9 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/native-mocks.js'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/setup/empty-module.js',
+    // Metro resolves this entry to its source. The worklets plugin misses the gestures in its CommonJS build.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^@/(.*)$': '<rootDir>/$1',
   },
   transform: { '\\.[jt]sx?$': ['babel-jest', { caller: BABEL_CALLER }] },

@@ -41,7 +41,7 @@ export function TetheringScreen() {
           ))}
           <NoticeCard
             title="Limits watch only the Wi-Fi hotspot"
-            message="Bluetooth, USB and Ethernet sharing stay on, and can use mobile data, until you turn them off."
+            message="These stay on, and can use mobile data, until you turn them off."
           />
         </>
       ) : (

@@ -1,6 +1,6 @@
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 
-import { describeBlocking, formatMac } from './device-text';
+import { describeBlocking, identifyDevice } from './device-text';
 import { useDevice } from './use-device';
 import { useDeviceBlocking } from './use-device-blocking';
 
@@ -22,7 +22,7 @@ export function BlockDialog({ visible, mac, onClose }: BlockDialogProps) {
   return (
     <ConfirmDialog
       visible={visible}
-      title={`Block ${device?.customName ?? formatMac(mac)}?`}
+      title={`Block ${identifyDevice(mac, device)}?`}
       message={describeBlocking(mac)}
       confirmLabel="Block"
       destructive

@@ -9,7 +9,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { formatDayAndTime } from '@/utils/format';
 
-import { formatMac, getDeviceIcon, getDeviceName, identifyDevice } from './device-text';
+import { formatMac, getDeviceIcon, identifyDevice } from './device-text';
 import { useDevice } from './use-device';
 
 type DeviceCardProps = {
@@ -37,7 +37,7 @@ export function DeviceCard({ mac, ip, today, uses24HourClock, onRename, onBlock 
           <View className={joinClassNames('flex-row items-start gap-3', onBlock && 'pr-10')}>
             <IconTile icon={getDeviceIcon(device)} />
             <View className="min-h-11 flex-1 justify-center">
-              <Text variant="label">{getDeviceName(device)}</Text>
+              <Text variant="label">{device?.customName ?? 'Unnamed'}</Text>
               {device?.hostname ? (
                 <Text variant="caption" tone="muted" numberOfLines={1}>
                   {device.hostname}

@@ -1,5 +1,10 @@
 import type { IconName } from '@/components/ui/icon';
-import { isRandomizedMac, type ConnectedDevice } from '@/domain/devices';
+import {
+  getDeviceNameLength,
+  isRandomizedMac,
+  MAX_DEVICE_NAME_LENGTH,
+  type ConnectedDevice,
+} from '@/domain/devices';
 
 const GENERIC_ICON: IconName = 'hardware-chip-outline';
 
@@ -13,13 +18,10 @@ const ICON_PATTERNS: [RegExp, IconName][] = [
 export const RANDOMIZED_ADDRESS_NOTE =
   'A device that randomizes its address can come back under a new one. To keep it out for good, change the password.';
 
-export function getDeviceName(device: ConnectedDevice | undefined): string {
-  return device?.customName ?? 'Unnamed';
-}
-
-/** Tells unnamed devices apart, in a sentence or a TalkBack label. */
+/** Tells unnamed devices apart, in a title or a TalkBack label. A hostname can have 255 characters. */
 export function identifyDevice(mac: string, device: ConnectedDevice | undefined): string {
-  return device?.customName ?? device?.hostname ?? formatMac(mac);
+  const name = device?.customName ?? device?.hostname;
+  return name && getDeviceNameLength(name) <= MAX_DEVICE_NAME_LENGTH ? name : formatMac(mac);
 }
 
 export function formatMac(mac: string): string {
@@ -33,7 +35,7 @@ export function getDeviceIcon(device: ConnectedDevice | undefined): IconName {
 }
 
 export function describeBlocking(mac: string): string {
-  const effect = 'It’s disconnected and can’t join again until you unblock it.';
+  const effect = 'It will be disconnected, and can’t join until you unblock it.';
   return isRandomizedMac(mac)
     ? `${effect} This device uses a randomized address, so it can come back under a new one.`
     : effect;

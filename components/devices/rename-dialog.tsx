@@ -1,10 +1,12 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Dialog, DialogActions } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { getDeviceNameLength, isRandomizedMac, MAX_DEVICE_NAME_LENGTH } from '@/domain/devices';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRuntime } from '@/hooks/use-runtime';
 
 import { formatMac } from './device-text';
@@ -17,18 +19,39 @@ type RenameDialogProps = {
 };
 
 export function RenameDialog({ visible, mac, onClose }: RenameDialogProps) {
+  const { setIsDirty, close, requestClose, dialogProps } = useDiscardGuard(onClose);
+
   return (
-    <Dialog visible={visible} title="Name this device" onDismiss={onClose}>
-      <RenameForm key={mac} mac={mac} onClose={onClose} />
-    </Dialog>
+    <>
+      <Dialog visible={visible} title="Name this device" onDismiss={requestClose}>
+        <RenameForm key={mac} mac={mac} onDirtyChange={setIsDirty} onClose={close} />
+      </Dialog>
+      <ConfirmDialog
+        {...dialogProps}
+        title="Discard this name?"
+        message="The name you typed hasn’t been saved."
+      />
+    </>
   );
 }
 
-function RenameForm({ mac, onClose }: Omit<RenameDialogProps, 'visible'>) {
+type RenameFormProps = {
+  mac: string;
+  onDirtyChange: (isDirty: boolean) => void;
+  onClose: () => void;
+};
+
+function RenameForm({ mac, onDirtyChange, onClose }: RenameFormProps) {
   const { commands } = useRuntime();
   const device = useDevice(mac);
-  const [name, setName] = useState(device?.customName ?? '');
+  const savedName = device?.customName ?? '';
+  const [name, setName] = useState(savedName);
   const error = findError(name, device !== undefined);
+
+  function changeName(text: string) {
+    setName(text);
+    onDirtyChange(text !== savedName);
+  }
 
   async function saveName() {
     if (error === undefined && (await commands.setDeviceName(mac, name)) === 'saved') onClose();
@@ -42,13 +65,13 @@ function RenameForm({ mac, onClose }: Omit<RenameDialogProps, 'visible'>) {
       <TextField
         label="Name"
         value={name}
-        onChangeText={setName}
+        onChangeText={changeName}
         onSubmitEditing={() => void saveName()}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
         error={error}
-        hint={getHint(mac, Boolean(device?.customName))}
+        hint={getHint(mac, savedName !== '')}
       />
       <DialogActions>
         <Button label="Cancel" variant="outline" onPress={onClose} className="grow" />

@@ -2,7 +2,7 @@ import { Text } from '@/components/ui/text';
 import { findNextRun } from '@/domain/schedule';
 import { useClockFormat } from '@/hooks/use-clock-format';
 import { useNow } from '@/hooks/use-now';
-import { useCapabilities, useRecord } from '@/hooks/use-stores';
+import { useCapabilities, useRecord, useStores } from '@/hooks/use-stores';
 
 import { describeRun } from './schedule-text';
 
@@ -12,14 +12,15 @@ export function NextRunLine() {
   const schedules = useRecord('schedules');
   const { canToggleHotspot } = useCapabilities();
   const { uses24HourClock } = useClockFormat();
+  const isAlarmInexact = useStores((stores) => stores.system.getState().permissions.exactAlarms === 'denied');
   const now = useNow(UPDATE_INTERVAL_MS).time;
   const nextRun = findNextRun(schedules, now);
+  if (nextRun === null) return <Text tone="muted">No schedule is switched on</Text>;
 
   return (
     <Text aria-live="polite" tone="muted">
-      {nextRun
-        ? `Next: ${describeRun(nextRun, { now, uses24HourClock, canToggleHotspot })}`
-        : 'No schedule is switched on'}
+      Next: {describeRun(nextRun, { now, uses24HourClock, canToggleHotspot })}
+      {isAlarmInexact && ', but may be missed'}
     </Text>
   );
 }

@@ -55,12 +55,7 @@ export function ScheduleForm({ id, initialDraft, now, onDirtyChange, onSaved, on
         value={fields.action}
         onChange={(action) => changeFields({ action })}
       />
-      <TimingFields
-        fields={fields}
-        now={now}
-        error={error && SCHEDULE_ERROR_MESSAGES[error]}
-        onChange={changeFields}
-      />
+      <TimingFields fields={fields} now={now} onChange={changeFields} />
       <ScheduleSummary id={id} draft={draft} now={now} />
       <View className="flex-row flex-wrap-reverse gap-2">
         {onDelete && (

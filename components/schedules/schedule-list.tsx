@@ -8,6 +8,9 @@ import { NextRunLine } from './next-run-line';
 import { ScheduleNotices } from './schedule-notices';
 import { ScheduleRow, type ScheduleHandlers } from './schedule-row';
 
+/** In screen heights. Each row has its own gestures and animations, so the default of 21 mounts too many. */
+const WINDOW_SIZE = 5;
+
 type ScheduleListProps = ScheduleHandlers & {
   schedules: Schedule[];
 };
@@ -20,6 +23,7 @@ export function ScheduleList({ schedules, onEdit, onEnabledChange, onDelete }: S
     <FlatList
       data={sortSchedules(schedules)}
       keyExtractor={(schedule) => schedule.id}
+      windowSize={WINDOW_SIZE}
       contentContainerClassName="gap-3 pb-4"
       ListHeaderComponent={
         <View className="gap-3 px-4">

@@ -1,8 +1,7 @@
-import { useState } from 'react';
-
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import type { Schedule, ScheduleDraft } from '@/domain/schedule';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useNow } from '@/hooks/use-now';
 
 import { ScheduleForm } from './schedule-form';
@@ -26,17 +25,10 @@ type ScheduleSheetProps = {
 export function ScheduleSheet({ visible, target, onClose, onDelete }: ScheduleSheetProps) {
   const { id, initialDraft, schedule } = target;
   const now = useNow(UPDATE_INTERVAL_MS).time;
-  const [isDirty, setIsDirty] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-
-  function closeSheet() {
-    setIsDirty(false);
-    setIsConfirmingDiscard(false);
-    onClose();
-  }
+  const { setIsDirty, close, requestClose, dialogProps } = useDiscardGuard(onClose);
 
   function deleteSchedule() {
-    closeSheet();
+    close();
     if (schedule) onDelete(schedule);
   }
 
@@ -45,7 +37,7 @@ export function ScheduleSheet({ visible, target, onClose, onDelete }: ScheduleSh
       <BottomSheet
         visible={visible}
         title={schedule ? 'Edit schedule' : 'New schedule'}
-        onDismiss={isDirty ? () => setIsConfirmingDiscard(true) : closeSheet}
+        onDismiss={requestClose}
       >
         <ScheduleForm
           key={id}
@@ -53,19 +45,14 @@ export function ScheduleSheet({ visible, target, onClose, onDelete }: ScheduleSh
           initialDraft={initialDraft}
           now={now}
           onDirtyChange={setIsDirty}
-          onSaved={closeSheet}
+          onSaved={close}
           onDelete={schedule ? deleteSchedule : undefined}
         />
       </BottomSheet>
       <ConfirmDialog
-        visible={isConfirmingDiscard}
-        title="Discard changes?"
-        message="This schedule has changes that aren’t saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={closeSheet}
-        onCancel={() => setIsConfirmingDiscard(false)}
+        {...dialogProps}
+        title="Discard your changes?"
+        message="This schedule hasn’t been saved."
       />
     </>
   );

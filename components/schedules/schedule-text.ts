@@ -44,19 +44,13 @@ export function formatScheduleTime(time: string, uses24HourClock: boolean): stri
   return formatTime(parseScheduleTime(time), uses24HourClock);
 }
 
-/** "today" or "on Fri 22 Jan". */
-function formatDayPhrase(time: Date, today: Date): string {
-  const day = formatDay(time, today);
-  return /\d/.test(day) ? `on ${day}` : day;
-}
-
-/** "Once, on Fri 22 Jan", "Every day" or "Monday and Friday". */
+/** "Once, Fri 22 Jan", "Every day" or "Monday and Friday". */
 export function describeRepeat(
   { weekdays, oneOffDate }: ScheduleTiming,
   today: Date,
   firstWeekday: number,
 ): string {
-  if (oneOffDate !== null) return `Once, ${formatDayPhrase(parseLocalDate(oneOffDate), today)}`;
+  if (oneOffDate !== null) return `Once, ${formatDay(parseLocalDate(oneOffDate), today)}`;
   if (weekdays.length === WEEKDAY_NAMES.length) return 'Every day';
   const selectedDays = getOrderedWeekdays(firstWeekday).filter(({ weekday }) => weekdays.includes(weekday));
   return formatList(selectedDays.map(({ name }) => name));
@@ -75,5 +69,5 @@ export function describeRun(
   { now, uses24HourClock, canToggleHotspot }: RunContext,
 ): string {
   const effect = canToggleHotspot ? `turns ${action}` : `alerts you to turn it ${action}`;
-  return `${effect} ${formatDayPhrase(runTime, now)} at ${formatTime(runTime, uses24HourClock)}`;
+  return `${effect} ${formatDay(runTime, now)} at ${formatTime(runTime, uses24HourClock)}`;
 }

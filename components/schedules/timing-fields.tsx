@@ -22,11 +22,10 @@ const REPEAT_OPTIONS = [
 type TimingFieldsProps = {
   fields: ScheduleFields;
   now: Date;
-  error: string | null;
   onChange: (changes: Partial<ScheduleFields>) => void;
 };
 
-export function TimingFields({ fields, now, error, onChange }: TimingFieldsProps) {
+export function TimingFields({ fields, now, onChange }: TimingFieldsProps) {
   const { picker } = useRuntime().services;
   const { uses24HourClock, firstWeekday } = useClockFormat();
   const date = parseLocalDate(fields.date ?? getDefaultDate(fields.time, now));
@@ -74,11 +73,6 @@ export function TimingFields({ fields, now, error, onChange }: TimingFieldsProps
               {dateText}
             </Text>
           </PickerField>
-        )}
-        {error !== null && (
-          <Text aria-live="polite" variant="caption" tone="error">
-            {error}
-          </Text>
         )}
       </View>
     </>

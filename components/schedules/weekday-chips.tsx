@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 
 import { playSelectionHaptic } from '@/components/ui/haptics';
@@ -6,6 +6,9 @@ import { RADII, SIZES, TYPE_SCALE } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/use-theme';
 
 import { getOrderedWeekdays } from './schedule-text';
+
+/** Seven touch targets, their gaps and the sheet's padding. */
+const MIN_SINGLE_ROW_WIDTH = 380;
 
 type WeekdayChipsProps = {
   weekdays: number[];
@@ -15,6 +18,8 @@ type WeekdayChipsProps = {
 
 export function WeekdayChips({ weekdays, firstWeekday, onChange }: WeekdayChipsProps) {
   const colors = useThemeColors();
+  const { width, fontScale } = useWindowDimensions();
+  const widthStyle = width >= MIN_SINGLE_ROW_WIDTH * fontScale ? styles.singleRowChip : styles.twoRowChip;
 
   function toggleWeekday(weekday: number) {
     playSelectionHaptic();
@@ -26,7 +31,7 @@ export function WeekdayChips({ weekdays, firstWeekday, onChange }: WeekdayChipsP
   }
 
   return (
-    <View className="flex-row flex-wrap gap-[3px]">
+    <View className="flex-row flex-wrap gap-x-0.5 gap-y-1">
       {getOrderedWeekdays(firstWeekday).map(({ weekday, name }) => {
         const isSelected = weekdays.includes(weekday);
         return (
@@ -37,7 +42,11 @@ export function WeekdayChips({ weekdays, firstWeekday, onChange }: WeekdayChipsP
             showSelectedCheck={false}
             selectedColor={isSelected ? colors.onSelected : colors.textMuted}
             onPress={() => toggleWeekday(weekday)}
-            style={[styles.chip, { backgroundColor: isSelected ? colors.selected : colors.raised }]}
+            style={[
+              styles.chip,
+              widthStyle,
+              { backgroundColor: isSelected ? colors.selected : colors.raised },
+            ]}
             textStyle={styles.label}
           >
             {name.slice(0, 3)}
@@ -49,7 +58,9 @@ export function WeekdayChips({ weekdays, firstWeekday, onChange }: WeekdayChipsP
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, minWidth: SIZES.touch, borderWidth: 0, borderRadius: RADII.button },
+  chip: { borderWidth: 0, borderRadius: RADII.button },
+  singleRowChip: { flex: 1 },
+  twoRowChip: { width: '24.4%' },
   // The label's margins set the height of Paper's touch target.
   label: {
     ...TYPE_SCALE.body,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MINUTE_MS, setUpPhone } from '../support/phone';
 import { advanceTo, EVERY_WEEKDAY, saveAndExit } from '../support/schedules';

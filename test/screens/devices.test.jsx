@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { DeviceEventEmitter, RefreshControl } from 'react-native';
 
 import { GUEST_PHONE, LAPTOP } from '@/dev/sample-data';
 
@@ -178,6 +178,17 @@ describe('the rename dialog', () => {
     await pressControl(phone, 'Cancel');
 
     expect(screen.getByText('Unnamed')).toBeOnTheScreen();
+  });
+
+  test('asks before the back gesture discards a typed name', async () => {
+    const phone = await openDevices();
+    await openRenameDialog(phone);
+    await enterText(phone, 'Name', 'Work lap');
+
+    await performAction(phone, () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await pressControl(phone, 'Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Work lap');
   });
 
   test.each([

@@ -56,8 +56,14 @@ describe('the list', () => {
 
   test.each([
     ['today', EVENING, {}, 'Next: turns off today at 18:00'],
-    ['a later day', MORNING, {}, 'Next: turns on on Sun 17 Jan at 07:45'],
+    ['a later day', MORNING, {}, 'Next: turns on Sun 17 Jan at 07:45'],
     ['a 12-hour clock', EVENING, { state: { uses24HourClock: false } }, 'Next: turns off today at 6:00 PM'],
+    [
+      'inexact alarms',
+      EVENING,
+      { state: { deniedPermissions: ['exactAlarms'] } },
+      'Next: turns off today at 18:00, but may be missed',
+    ],
     ['manual mode', EVENING, { mode: 'manual' }, 'Next: alerts you to turn it off today at 18:00'],
   ])('names the next run for %s', async (_description, schedule, setup, expectedText) => {
     await openSchedules([schedule], setup);
@@ -95,17 +101,17 @@ describe('the list', () => {
   test('asks for a later date when a past one-off is switched on', async () => {
     const phone = await openSchedules([createSchedule({ oneOffDate: '2027-01-08', enabled: false })]);
 
-    await pressControl(phone, /Once, on Fri 8 Jan/, 'switch');
+    await pressControl(phone, /Once, Fri 8 Jan/, 'switch');
 
     expect(screen.getByText('That time has passed. Choose a later date or time.')).toBeOnTheScreen();
     expect(getStoredSchedules(phone)).toMatchObject([{ enabled: false }]);
   });
 
   test.each([
-    ['exactAlarms', []],
-    ['exactAlarms', [EVENING]],
-    ['nearbyDevices', [MORNING]],
-  ])('has a card for a denied %s permission (case %#)', async (name, schedules) => {
+    ['exactAlarms', 'no schedule', []],
+    ['exactAlarms', 'a scheduled stop', [EVENING]],
+    ['nearbyDevices', 'a scheduled start', [MORNING]],
+  ])('has a card for a denied %s permission with %s', async (name, _description, schedules) => {
     const phone = await openSchedules(schedules, { state: { deniedPermissions: [name] } });
 
     await pressControl(phone, 'Open settings');
@@ -248,7 +254,7 @@ describe('the editor', () => {
   test.each([
     ['privileged', { timerEnabled: true, dataEnabled: true }, 'Your limits apply: 30 min and 150 MB.'],
     ['manual', { timerEnabled: true }, 'Your limits alert you: 30 min.'],
-    ['privileged', {}, 'No limits are set, so it stays on until it’s turned off.'],
+    ['privileged', {}, 'No limits are set, so none will apply.'],
   ])('in %s mode with the limits %j says "%s"', async (mode, limits, expectedText) => {
     await openNewSchedule({ mode, limits });
 
