@@ -9,11 +9,11 @@ function describeTest({ phase, result, error }: SpeedTestState): string {
   if (phase !== null) return 'Testing. Keep Spotkeeper open.';
   if (result !== null) {
     const dataSpent = `This test used ${formatBytes(result.transferredBytes)} of data.`;
-    return result.isApproximate ? `Approximate: the speed kept changing. ${dataSpent}` : dataSpent;
+    return result.isApproximate ? `Approximate: the speed didn’t settle.\n${dataSpent}` : dataSpent;
   }
   const dataBudget = `A test uses up to ${MAX_DATA_LABEL} of data`;
   if (error === null) return `${dataBudget}, often far less.`;
-  return `${error.reason === 'cancelled' ? 'Test cancelled' : 'No result was saved'}. ${dataBudget}.`;
+  return `${error.reason === 'cancelled' ? 'Test cancelled' : 'No result saved'}. ${dataBudget}.`;
 }
 
 /** Says what a test may cost, and afterwards what it did cost. */

@@ -9,7 +9,7 @@ type SpeedFailureProps = {
   failure: FailureDescription;
 };
 
-/** Replaces the gauge and the metric cards. Its minimum height is theirs, so that the button does not move. */
+/** Replaces the gauge and the metric cards. The minimum height matches theirs on a 390 dp screen. */
 export function SpeedFailure({ failure: { icon, title, message } }: SpeedFailureProps) {
   return (
     <View className="min-h-[279px] justify-center">

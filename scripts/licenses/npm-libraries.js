@@ -20,8 +20,6 @@ const EXCLUDED_PACKAGES = [
   'comment-json',
   'commander',
   'convert-source-map',
-  'css-select',
-  'css-tree',
   'debug',
   'expo-build-properties',
   'expo-modules-autolinking',
