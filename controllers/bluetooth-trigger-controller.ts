@@ -57,8 +57,10 @@ export function createBluetoothTriggerController(
 
   async function stopIfDue(): Promise<void> {
     if (services.clock.getElapsedMs() < (getTriggeredSession()?.bluetoothStopElapsedMs ?? Infinity)) return;
-    await system.readCapabilities();
-    await toggle.turnOff('bluetooth');
+    if (stores.settings.getValue().isBluetoothTriggerEnabled) {
+      await system.readCapabilities();
+      await toggle.turnOff('bluetooth');
+    }
     await sessionWriter.save({ bluetoothStopElapsedMs: null });
   }
 

@@ -65,7 +65,7 @@ export type Commands = {
 export function createCommands(
   context: Context,
   controllers: Controllers,
-  { reconcile }: Reconciler,
+  { reconcile, refresh }: Reconciler,
 ): Commands {
   const { services, stores, dispatch } = context;
   const { toggle, session, config, limits, history, devices, tethering, schedules, speedTest } = controllers;
@@ -107,11 +107,11 @@ export function createCommands(
   /** The prompt stays open until the owner answers, so it is awaited outside the queue. */
   async function requestPermission(name: PermissionName): Promise<void> {
     await services.permissions.requestPermission(name);
-    await dispatch('permissionAnswered', reconcile);
+    await dispatch('permissionAnswered', refresh);
   }
 
   return {
-    refresh: createCommand('refresh', reconcile),
+    refresh: createCommand('refresh', refresh),
     toggleHotspot: createCommand('toggleHotspot', toggleHotspot),
     openSystemPage: createCommand('openSystemPage', toggle.openSystemPage),
     extendTimer: createCommand('extendTimer', limits.extendTimer),

@@ -58,9 +58,8 @@ export function createRuntime(services: Services): Runtime {
   }
 
   void dispatch('processStarted', async () => {
-    await reconciler.reconcile();
+    await reconciler.refresh();
     controllers.session.resumeStop();
-    await controllers.schedules.runDueSchedules();
   });
   subscribeToSystemEvents(context, controllers, reconciler);
 

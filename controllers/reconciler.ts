@@ -11,6 +11,8 @@ type Steps = Record<string, () => unknown>;
 export type Reconciler = {
   /** Reads the records and the phone, and brings the session in line. It precedes every decision to start or stop. */
   reconcile(): Promise<void>;
+  /** Reconciles, and then runs the schedules that are due. */
+  refresh(): Promise<void>;
   /** Follows every event: does whatever is due, publishes the result and sets the timer. */
   settle(): Promise<void>;
 };
@@ -62,6 +64,11 @@ export function createReconciler({ services, stores }: Context, controllers: Con
     });
   }
 
+  async function refresh(): Promise<void> {
+    await reconcile();
+    await controllers.schedules.runDueSchedules();
+  }
+
   /** Writes staged changes and retries failed writes. The session has its own write policy. */
   async function flushRecords(): Promise<void> {
     for (const name of RECORD_NAMES) {
@@ -101,5 +108,5 @@ export function createReconciler({ services, stores }: Context, controllers: Con
     setTimer();
   }
 
-  return { reconcile, settle };
+  return { reconcile, refresh, settle };
 }

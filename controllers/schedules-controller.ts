@@ -14,7 +14,7 @@ import { formatDayAndTime } from '@/utils/format';
 import type { Context } from './context';
 import { postRoutineNotice } from './post-routine-notice';
 import { selectOpenSession } from './selectors';
-import { createMissedRunsNotice } from './text/notifications';
+import { createMissedRunsNotice, SCHEDULES_UNREADABLE_ALERT } from './text/notifications';
 import type { ToggleController } from './toggle-controller';
 
 export type ScheduleSaveResult = 'saved' | 'tooMany' | 'storageFailed' | ScheduleError;
@@ -58,7 +58,12 @@ export function createSchedulesController(context: Context, toggle: ToggleContro
   }
 
   async function runDueSchedules(): Promise<void> {
-    if (isListUnreadable()) return;
+    if (isListUnreadable()) {
+      // In the foreground, the toast and the Schedules tab say so.
+      if (!stores.system.getState().isForeground)
+        await services.notifications.postAlert(SCHEDULES_UNREADABLE_ALERT);
+      return;
+    }
     const now = clock.getTime();
     const { schedules, dueAction, missedRuns } = resolveSchedules(stores.schedules.getValue(), now);
     await setAlarm(schedules, now);

@@ -28,7 +28,7 @@ import {
 } from './selectors';
 import type { SessionWriter } from './session-writer';
 import type { SystemController } from './system-controller';
-import { STILL_ON_MESSAGE, SYSTEM_ERROR_MESSAGES } from './text/labels';
+import { STILL_ON_MESSAGE, SYSTEM_ERROR_MESSAGES, type FailureCause } from './text/labels';
 import { createStillOnAlert, LIMITS_UNREADABLE_ALERT, MANUAL_START_ALERT_ID } from './text/notifications';
 import type { WatchController } from './watch-controller';
 
@@ -39,7 +39,7 @@ export type SessionController = {
   /** Requires `canToggleHotspot` and an open session. A null `reason` restarts the hotspot within the session. */
   stop(reason: StopReason | null): Promise<void>;
   /** Fails the start in progress, if there is one. */
-  failStart(cause: SystemErrorCode | 'timeout'): Promise<void>;
+  failStart(cause: FailureCause): Promise<void>;
   /** Brings the session in line with the latest system state, and handles its timeouts. */
   followSystem(): Promise<void>;
   /** Repeats the stop request that an earlier process may not have sent. */
@@ -55,7 +55,7 @@ type Dependencies = {
   config: ConfigController;
   history: HistoryController;
   meter: MeterController;
-  publishForegroundService(): Promise<void>;
+  publishForegroundService(): Promise<boolean>;
 };
 
 export function createSessionController(context: Context, dependencies: Dependencies): SessionController {
@@ -119,8 +119,9 @@ export function createSessionController(context: Context, dependencies: Dependen
   async function start(trigger: StartTrigger): Promise<void> {
     const firstConfig = await config.prepareFirstStart();
     await openSession(trigger);
-    await dependencies.publishForegroundService();
-    requestStart(firstConfig);
+    // Without the service nothing would enforce the limits, so the hotspot is not started.
+    if (await dependencies.publishForegroundService()) requestStart(firstConfig);
+    else await failStart('serviceRefused');
   }
 
   async function stop(reason: StopReason | null): Promise<void> {
@@ -141,7 +142,7 @@ export function createSessionController(context: Context, dependencies: Dependen
     await history.finalizeSession();
   }
 
-  async function failStart(cause: SystemErrorCode | 'timeout'): Promise<void> {
+  async function failStart(cause: FailureCause): Promise<void> {
     if (selectOpenSession(stores)?.state !== 'starting') return;
     if (cause === 'timeout') await watch.beginWatch('lateStart');
     const { time } = getNow();

@@ -30,10 +30,11 @@ const MIN_READINGS_AGE_MS = 5000;
 
 /** Derives what Android holds on the app's behalf from the stores, and sends only what has changed. */
 export type SurfacesController = {
-  publishForegroundService(): Promise<void>;
+  /** False when Android refuses to start the service. */
+  publishForegroundService(): Promise<boolean>;
   publishDeadlineAlarm(): Promise<void>;
-  publishWidget(): Promise<void>;
-  publishBluetoothTrigger(): Promise<void>;
+  publishWidget(): Promise<boolean>;
+  publishBluetoothTrigger(): Promise<boolean>;
   /** Android may have dropped or changed its copies, so the next publication sends everything. */
   invalidate(): void;
 };
@@ -52,9 +53,11 @@ export function createSurfacesController(
     name: string,
     value: Value,
     send: (value: Value) => Promise<unknown>,
-  ): Promise<void> {
-    if (publishedValues.has(name) && isEqualJson(publishedValues.get(name), value)) return;
-    if ((await send(value)) !== false) publishedValues.set(name, value);
+  ): Promise<boolean> {
+    if (publishedValues.has(name) && isEqualJson(publishedValues.get(name), value)) return true;
+    const isAccepted = (await send(value)) !== false;
+    if (isAccepted) publishedValues.set(name, value);
+    return isAccepted;
   }
 
   function sampleReadings(session: Session): LimitReadings {
@@ -87,7 +90,7 @@ export function createSurfacesController(
   async function setForegroundService(notification: OngoingNotification | null): Promise<boolean> {
     const isAccepted = await background.setForegroundService(notification);
     const session = selectOpenSession(stores);
-    const needsAlert = !isAccepted && session !== null && getEnabledLimits(session.limits).length > 0;
+    const needsAlert = !isAccepted && session?.state === 'on' && getEnabledLimits(session.limits).length > 0;
     if (needsAlert && !isServiceRefusalAlerted) await notifications.postAlert(SERVICE_REFUSED_ALERT);
     if (!needsAlert && isServiceRefusalAlerted) await notifications.dismissAlert(SERVICE_REFUSED_ALERT_ID);
     isServiceRefusalAlerted = needsAlert;

@@ -39,11 +39,11 @@ export async function routeHeadlessEvent(
 export function subscribeToSystemEvents(
   context: Context,
   controllers: Controllers,
-  { reconcile }: Reconciler,
+  { reconcile, refresh }: Reconciler,
 ): void {
   const { services, stores, dispatch } = context;
   const { hotspot, lifecycle } = services;
-  const { session, system, devices, schedules, speedTest } = controllers;
+  const { session, system, devices, speedTest } = controllers;
 
   hotspot.addListener('stateChanged', ({ errorCode }) =>
     dispatch('stateChanged', () => errorCode && session.failStart(errorCode)),
@@ -58,10 +58,6 @@ export function subscribeToSystemEvents(
     stores.system.setState({ isForeground });
     // JavaScript timers stop in the background, so the test's own timeout would not fire.
     if (!isForeground) speedTest.cancelTest('backgrounded');
-    void dispatch('foregroundChanged', async () => {
-      if (!isForeground) return;
-      await reconcile();
-      await schedules.runDueSchedules();
-    });
+    void dispatch('foregroundChanged', () => (isForeground ? refresh() : undefined));
   });
 }

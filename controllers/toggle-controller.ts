@@ -29,7 +29,7 @@ export type ToggleController = {
 type Dependencies = {
   session: SessionController;
   watch: WatchController;
-  publishForegroundService(): Promise<void>;
+  publishForegroundService(): Promise<boolean>;
 };
 
 export function createToggleController(

@@ -18,7 +18,7 @@ const PLAN_WARNING_FRACTION = 0.8;
 
 /** Warns once before a limit is reached. A key names the limit's value, so a changed limit warns again. */
 export type WarningsController = {
-  postDueWarnings(): Promise<void>;
+  postDueWarnings(): void;
   getWakeups(): Wakeup[];
 };
 
@@ -44,49 +44,42 @@ export function createWarningsController(
     return session?.state === 'on' && session.stopReason === null ? session : null;
   }
 
-  async function postSessionWarning(
-    session: Session,
-    key: string,
-    notice: NotificationContent,
-  ): Promise<void> {
+  /** Not awaited: posting waits on Android's broadcast queue, which would delay the polls nearest the limit. */
+  function postWarning(notice: NotificationContent): void {
+    postRoutineNotice(context, notice).catch((error) => context.logError('postWarning', error));
+  }
+
+  function postSessionWarning(session: Session, key: string, notice: NotificationContent): void {
     if (session.postedWarningKeys.includes(key)) return;
-    await postRoutineNotice(context, notice);
+    postWarning(notice);
     sessionWriter.stage((current) => ({
       ...current,
       postedWarningKeys: [...current.postedWarningKeys, key],
     }));
   }
 
-  async function postPlanWarning({ limits }: Session, notice: NotificationContent): Promise<void> {
+  function postPlanWarning({ limits }: Session, notice: NotificationContent): void {
     const cycle = getBillingCycle(limits.planCycle, services.clock.getTime());
     const planWarningKey = `${toLocalDate(cycle.start)}:${limits.planGb}`;
     if (stores.status.getValue().planWarningKey === planWarningKey) return;
-    await postRoutineNotice(context, notice);
-    await stores.status.update((status) => ({ ...status, planWarningKey }));
+    postWarning(notice);
+    stores.status.stage((status) => ({ ...status, planWarningKey }));
   }
 
-  async function postDueWarnings(): Promise<void> {
+  function postDueWarnings(): void {
     const session = getRunningSession();
     if (!session) return;
     const { limits } = session;
     const { canToggleHotspot } = selectCapabilities(stores);
     const progress = getLimitProgress(limits, meter.getReadings(session));
     if (services.clock.getElapsedMs() >= (getTimerWarningElapsedMs(session) ?? Infinity)) {
-      await postSessionWarning(
-        session,
-        getTimerWarningKey(session),
-        createTimerWarning(session, canToggleHotspot),
-      );
+      postSessionWarning(session, getTimerWarningKey(session), createTimerWarning(session, canToggleHotspot));
     }
     if (limits.dataEnabled && progress.data >= DATA_WARNING_FRACTION) {
-      await postSessionWarning(
-        session,
-        `data:${limits.dataMb}`,
-        createDataWarning(session, canToggleHotspot),
-      );
+      postSessionWarning(session, `data:${limits.dataMb}`, createDataWarning(session, canToggleHotspot));
     }
     if (limits.planEnabled && progress.plan >= PLAN_WARNING_FRACTION) {
-      await postPlanWarning(session, createPlanWarning(session, canToggleHotspot));
+      postPlanWarning(session, createPlanWarning(session, canToggleHotspot));
     }
   }
 

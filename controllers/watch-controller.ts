@@ -23,12 +23,10 @@ export function createWatchController({ services, stores }: Context): WatchContr
       endElapsedMs: clock.getElapsedMs() + WATCH_DURATION_MS,
     };
     await stores.status.update((status) => ({ ...status, watch }));
-    stores.system.setState({ watchEndElapsedMs: reason === 'systemPage' ? watch.endElapsedMs : null });
   }
 
   function endWatch(): void {
     stores.status.stage((status) => (status.watch ? { ...status, watch: null } : status));
-    stores.system.setState({ watchEndElapsedMs: null });
   }
 
   function expireWatch(): void {

@@ -6,7 +6,7 @@ export const MAX_PASSWORD_LENGTH = 63;
 
 export const networkConfigSchema = z.object({
   ssid: z.string(),
-  /** The WPA3 values are only adopted from the system; the setup sheet offers `open` and `wpa2`. */
+  /** The WPA3 values describe what the system already uses; the app itself sets `open` or `wpa2`. */
   security: z.enum(['open', 'wpa2', 'wpa3Transition', 'wpa3']),
   password: z.string().nullable(),
   band: z.enum(['2g', '5g', 'auto']),

@@ -1,6 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { max } from 'date-fns/max';
 import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
 import { z } from 'zod/v3';
 
 import { localDateSchema, parseLocalDate, toLocalDate } from './local-date';
@@ -8,6 +9,7 @@ import { MS_PER_MINUTE } from './units';
 
 export const MAX_SCHEDULE_COUNT = 100;
 const MAX_LATENESS_MS = 5 * MS_PER_MINUTE;
+const MAX_GAP_MINUTES = 120;
 /** Bounds the work after a clock jump of years. */
 const MAX_LOOKBACK_DAY_COUNT = 366;
 
@@ -36,17 +38,21 @@ export type ScheduleRun = { action: ScheduleAction; runTime: Date };
 
 type Occurrence = { date: string; runTime: Date };
 
+/** Returns the instant at which the UTC offset of `time` began, if that is within the longest gap. */
+function findGapEnd(time: Date): Date | null {
+  for (let minutes = 0; minutes < MAX_GAP_MINUTES; minutes++) {
+    const candidate = subMinutes(time, minutes);
+    if (subMinutes(candidate, 1).getTimezoneOffset() !== time.getTimezoneOffset()) return candidate;
+  }
+  return null;
+}
+
 /** A repeated time is its first instant; a time that daylight saving skips is the end of the gap. */
 function createOccurrence(day: Date, time: string): Occurrence {
   const [hours, minutes] = time.split(':').map(Number);
-  let runTime = new Date(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes);
-  if (runTime.getHours() !== hours || runTime.getMinutes() !== minutes) {
-    const offsetAfterGap = runTime.getTimezoneOffset();
-    while (new Date(runTime.getTime() - MS_PER_MINUTE).getTimezoneOffset() === offsetAfterGap) {
-      runTime = new Date(runTime.getTime() - MS_PER_MINUTE);
-    }
-  }
-  return { date: toLocalDate(day), runTime };
+  const runTime = new Date(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes);
+  const isSkipped = runTime.getHours() !== hours || runTime.getMinutes() !== minutes;
+  return { date: toLocalDate(day), runTime: (isSkipped && findGapEnd(runTime)) || runTime };
 }
 
 function findOccurrence({ time, weekdays, oneOffDate }: ScheduleTiming, afterTime: Date): Occurrence | null {

@@ -6,7 +6,10 @@ type DiscardGuard = {
   close: () => void;
   /** For the back gesture and the backdrop. Asks first while the form is dirty. */
   requestClose: () => void;
-  /** Props for a ConfirmDialog, which also needs a title and a message. */
+  /**
+   * Props for a ConfirmDialog, which also needs a title and a message. Render it inside the sheet: Paper can draw
+   * a sibling portal behind the sheet.
+   */
   dialogProps: {
     visible: boolean;
     confirmLabel: string;

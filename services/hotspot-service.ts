@@ -1,4 +1,4 @@
-import { BatteryState, getPowerStateAsync } from 'expo-battery';
+import { addBatteryStateListener, BatteryState, getPowerStateAsync } from 'expo-battery';
 
 import type { Battery } from '@/domain/system';
 import type { ModuleEvents } from '@/domain/system-event';
@@ -21,6 +21,12 @@ async function getBattery(): Promise<Battery> {
   };
 }
 
+function addListener<Name extends keyof ModuleEvents>(name: Name, listener: ModuleEvents[Name]): void {
+  nativeModule.addListener(name, listener);
+  // The module reports the battery only while the service runs; this covers plugging in with the hotspot off.
+  if (name === 'batteryChanged') addBatteryStateListener(listener as ModuleEvents['batteryChanged']);
+}
+
 export function createHotspotService(): HotspotService {
   return {
     getCapabilities: () => nativeModule.getCapabilities(),
@@ -40,6 +46,6 @@ export function createHotspotService(): HotspotService {
     openShizuku: () => nativeModule.openShizuku(),
     getPairedBluetoothDevices: () => nativeModule.getPairedBluetoothDevices(),
     requestBluetoothEnable: () => nativeModule.requestBluetoothEnable(),
-    addListener: (name, listener) => nativeModule.addListener(name, listener),
+    addListener,
   };
 }

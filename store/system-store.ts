@@ -11,8 +11,6 @@ export type SystemStoreState = SystemState & {
   battery: Battery;
   isForeground: boolean;
   hasWidget: boolean;
-  /** Set while the app watches for a change that the owner makes on Android's hotspot page. */
-  watchEndElapsedMs: number | null;
 };
 
 export function createSystemStore(): StoreApi<SystemStoreState> {
@@ -33,6 +31,5 @@ export function createSystemStore(): StoreApi<SystemStoreState> {
     battery: { percent: null, isCharging: false },
     isForeground: false,
     hasWidget: false,
-    watchEndElapsedMs: null,
   }));
 }

@@ -22,16 +22,14 @@ export function RenameDialog({ visible, mac, onClose }: RenameDialogProps) {
   const { setIsDirty, close, requestClose, dialogProps } = useDiscardGuard(onClose);
 
   return (
-    <>
-      <Dialog visible={visible} title="Name this device" onDismiss={requestClose}>
-        <RenameForm key={mac} mac={mac} onDirtyChange={setIsDirty} onClose={close} />
-      </Dialog>
+    <Dialog visible={visible} title="Name this device" onDismiss={requestClose}>
+      <RenameForm key={mac} mac={mac} onDirtyChange={setIsDirty} onClose={close} />
       <ConfirmDialog
         {...dialogProps}
         title="Discard this name?"
         message="The name you typed hasn’t been saved."
       />
-    </>
+    </Dialog>
   );
 }
 

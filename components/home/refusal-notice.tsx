@@ -3,6 +3,7 @@ import { NoticeCard } from '@/components/ui/notice-card';
 import type { StartTrigger } from '@/domain/session';
 import type { StartBlocker } from '@/domain/start-blocker';
 import { MS_PER_MINUTE } from '@/domain/units';
+import { useClockFormat } from '@/hooks/use-clock-format';
 import { useNow } from '@/hooks/use-now';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useStores } from '@/hooks/use-stores';
@@ -31,13 +32,14 @@ function describeCause(blocker: StartBlocker, isNearbyDevicesLocation: boolean):
 
 /** The latest start that was refused while the app was closed. */
 export function RefusalNotice() {
-  const { commands, services } = useRuntime();
+  const { commands } = useRuntime();
+  const { uses24HourClock } = useClockFormat();
   const { time } = useNow(MS_PER_MINUTE);
   const refusal = useStores((stores) => stores.status.getValue().lastRefusal);
   const isLocation = useStores((stores) => stores.system.getState().permissions.isNearbyDevicesLocation);
   if (refusal === null) return null;
 
-  const timeText = formatDayAndTime(new Date(refusal.at), time, services.clock.uses24HourClock());
+  const timeText = formatDayAndTime(new Date(refusal.at), time, uses24HourClock);
   return (
     <NoticeCard
       title={TITLES[refusal.trigger] ?? 'A widget or tile start didn’t run'}

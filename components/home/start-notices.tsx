@@ -1,17 +1,13 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { PermissionCard } from '@/components/permissions/permission-card';
 import { NoticeCard } from '@/components/ui/notice-card';
 import { selectActiveLimits, selectAreLimitsReadable } from '@/controllers/selectors';
 import { getBlockingPermissions } from '@/domain/start-blocker';
-import { useRuntime } from '@/hooks/use-runtime';
 import { useStores } from '@/hooks/use-stores';
 
 import { useStartBlocker } from './use-start-blocker';
-
-const BATTERY_REFRESH_INTERVAL_MS = 5000;
 
 type LimitNoticeProps = {
   title: string;
@@ -22,20 +18,6 @@ function LimitNotice({ title, message }: LimitNoticeProps) {
   const navigation = useNavigation();
   const action = { label: 'Open limits', onPress: () => navigation.navigate('Limits') };
   return <NoticeCard severity="warning" title={title} message={message} action={action} />;
-}
-
-function LowBatteryNotice() {
-  const { commands } = useRuntime();
-
-  // Battery events arrive only during a session, so plugging the phone in would leave the toggle disabled.
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(() => void commands.refresh(), BATTERY_REFRESH_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }, [commands]),
-  );
-
-  return <LimitNotice title="Battery limit reached" message="Plug your phone in, or lower the limit." />;
 }
 
 /** What keeps the hotspot from starting, and how to resolve it. */
@@ -53,7 +35,9 @@ export function StartNotices() {
       {permissionNames.map((name) => (
         <PermissionCard key={name} name={name} />
       ))}
-      {blocker === 'battery' && <LowBatteryNotice />}
+      {blocker === 'battery' && (
+        <LimitNotice title="Battery limit reached" message="Plug your phone in, or lower the limit." />
+      )}
       {blocker === 'plan' && (
         <LimitNotice
           title="Plan limit reached"

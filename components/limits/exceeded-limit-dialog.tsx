@@ -1,5 +1,5 @@
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { getDataLimitBytes, getPlanLimitBytes, type LimitKind, type LimitSettings } from '@/domain/limits';
+import { getDataLimitBytes, type LimitKind, type LimitSettings } from '@/domain/limits';
 import { useCapabilities } from '@/hooks/use-stores';
 import { formatBytes, formatMinutes } from '@/utils/format';
 
@@ -8,7 +8,7 @@ function describeExceededLimit(kind: LimitKind, limits: LimitSettings): string {
     timer: `The hotspot has already been on for ${formatMinutes(limits.timerMinutes)} or more.`,
     data: `This session has already used ${formatBytes(getDataLimitBytes(limits))} or more.`,
     battery: `The battery is already at or below ${limits.batteryPercent}%.`,
-    plan: `This billing cycle has already used ${formatBytes(getPlanLimitBytes(limits))} or more.`,
+    plan: `This billing cycle has already used ${limits.planGb} GB or more.`,
     idle: `No device has been connected for ${formatMinutes(limits.idleMinutes)} or more.`,
   };
   return descriptions[kind];

@@ -1,7 +1,7 @@
 import { selectConfirmedSession } from '@/components/usage/usage-selectors';
 import { applyLimits, getTimerDeadlineElapsedMs, type Instant } from '@/domain/session';
+import { useClockFormat } from '@/hooks/use-clock-format';
 import { useNow } from '@/hooks/use-now';
-import { useRuntime } from '@/hooks/use-runtime';
 import { useCapabilities, useStores } from '@/hooks/use-stores';
 import { formatDay, formatMinutes, formatTime } from '@/utils/format';
 
@@ -20,7 +20,7 @@ function formatDeadline(deadlineElapsedMs: number, now: Instant, uses24HourClock
 }
 
 export function TimerSection({ form }: LimitSectionProps) {
-  const { clock } = useRuntime().services;
+  const { uses24HourClock } = useClockFormat();
   const effect = describeLimitEffect(useCapabilities().canToggleHotspot);
   const now = useNow(CLOCK_INTERVAL_MS);
   const { limits, errors } = form;
@@ -33,7 +33,7 @@ export function TimerSection({ form }: LimitSectionProps) {
     if (!limits.timerEnabled || errors.timerMinutes) return `${effect} after a set time`;
     if (deadlineElapsedMs === null) return `${effect} after ${formatMinutes(limits.timerMinutes)}`;
     if (deadlineElapsedMs <= now.elapsedMs) return 'Already on for longer than this';
-    return `${effect} ${formatDeadline(deadlineElapsedMs, now, clock.uses24HourClock())}`;
+    return `${effect} ${formatDeadline(deadlineElapsedMs, now, uses24HourClock)}`;
   }
 
   return (

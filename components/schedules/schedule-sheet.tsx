@@ -33,27 +33,25 @@ export function ScheduleSheet({ visible, target, onClose, onDelete }: ScheduleSh
   }
 
   return (
-    <>
-      <BottomSheet
-        visible={visible}
-        title={schedule ? 'Edit schedule' : 'New schedule'}
-        onDismiss={requestClose}
-      >
-        <ScheduleForm
-          key={id}
-          id={id}
-          initialDraft={initialDraft}
-          now={now}
-          onDirtyChange={setIsDirty}
-          onSaved={close}
-          onDelete={schedule ? deleteSchedule : undefined}
-        />
-      </BottomSheet>
+    <BottomSheet
+      visible={visible}
+      title={schedule ? 'Edit schedule' : 'New schedule'}
+      onDismiss={requestClose}
+    >
+      <ScheduleForm
+        key={id}
+        id={id}
+        initialDraft={initialDraft}
+        now={now}
+        onDirtyChange={setIsDirty}
+        onSaved={close}
+        onDelete={schedule ? deleteSchedule : undefined}
+      />
       <ConfirmDialog
         {...dialogProps}
         title="Discard your changes?"
         message="This schedule hasn’t been saved."
       />
-    </>
+    </BottomSheet>
   );
 }

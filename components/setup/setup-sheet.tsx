@@ -1,7 +1,6 @@
-import { useState } from 'react';
-
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 
 import { SetupForm } from './setup-form';
 
@@ -11,33 +10,15 @@ type SetupSheetProps = {
 };
 
 export function SetupSheet({ visible, onClose }: SetupSheetProps) {
-  const [isDirty, setIsDirty] = useState(false);
-  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
-
-  function closeSheet() {
-    setIsDirty(false);
-    setIsDiscardVisible(false);
-    onClose();
-  }
-
-  function requestClose() {
-    if (isDirty) setIsDiscardVisible(true);
-    else closeSheet();
-  }
+  const { setIsDirty, close, requestClose, dialogProps } = useDiscardGuard(onClose);
 
   return (
     <BottomSheet visible={visible} title="Hotspot setup" onDismiss={requestClose}>
-      <SetupForm onDirtyChange={setIsDirty} onSaved={closeSheet} />
-      {/* Inside the sheet, so that its portal mounts later and is drawn on top. */}
+      <SetupForm onDirtyChange={setIsDirty} onSaved={close} />
       <ConfirmDialog
-        visible={isDiscardVisible}
+        {...dialogProps}
         title="Discard your changes?"
         message="The name and password in this form haven’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={closeSheet}
-        onCancel={() => setIsDiscardVisible(false)}
       />
     </BottomSheet>
   );

@@ -1,7 +1,6 @@
-import { useState } from 'react';
-
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 
 import { ServerForm } from './server-form';
 
@@ -13,44 +12,26 @@ type ServerSheetProps = {
 };
 
 export function ServerSheet({ visible, onClose, onStartTest }: ServerSheetProps) {
-  const [hasChanges, setHasChanges] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-
-  function closeSheet() {
-    setHasChanges(false);
-    setIsConfirmingDiscard(false);
-    onClose();
-  }
+  const { setIsDirty, close, requestClose, dialogProps } = useDiscardGuard(onClose);
 
   function handleSaved() {
-    closeSheet();
+    close();
     onStartTest?.();
   }
 
   return (
-    <>
-      <BottomSheet
-        visible={visible}
-        title="Speed test server"
-        onDismiss={hasChanges ? () => setIsConfirmingDiscard(true) : closeSheet}
-      >
-        <ServerForm
-          saveLabel={onStartTest ? 'Save and start' : 'Save'}
-          onEdit={setHasChanges}
-          onSaved={handleSaved}
-          onRemoved={closeSheet}
-        />
-      </BottomSheet>
+    <BottomSheet visible={visible} title="Speed test server" onDismiss={requestClose}>
+      <ServerForm
+        saveLabel={onStartTest ? 'Save and start' : 'Save'}
+        onEdit={setIsDirty}
+        onSaved={handleSaved}
+        onRemoved={close}
+      />
       <ConfirmDialog
-        visible={isConfirmingDiscard}
+        {...dialogProps}
         title="Discard this address?"
         message="What you typed hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={closeSheet}
-        onCancel={() => setIsConfirmingDiscard(false)}
       />
-    </>
+    </BottomSheet>
   );
 }

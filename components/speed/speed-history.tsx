@@ -6,8 +6,8 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { MAX_SPEED_RESULT_COUNT, type SpeedResult } from '@/domain/speed-result';
 import { MS_PER_MINUTE } from '@/domain/units';
+import { useClockFormat } from '@/hooks/use-clock-format';
 import { useNow } from '@/hooks/use-now';
-import { useRuntime } from '@/hooks/use-runtime';
 import { useRecord } from '@/hooks/use-stores';
 import { capitalizeText, formatDayAndTime } from '@/utils/format';
 
@@ -52,7 +52,7 @@ type HistoryListProps = {
 };
 
 function HistoryList({ results }: HistoryListProps) {
-  const { clock } = useRuntime().services;
+  const { uses24HourClock } = useClockFormat();
   const now = useNow(MS_PER_MINUTE).time;
 
   return (
@@ -61,7 +61,7 @@ function HistoryList({ results }: HistoryListProps) {
         <HistoryRow
           key={result.id}
           result={result}
-          timeLabel={capitalizeText(formatDayAndTime(new Date(result.at), now, clock.uses24HourClock()))}
+          timeLabel={capitalizeText(formatDayAndTime(new Date(result.at), now, uses24HourClock))}
         />
       ))}
     </View>

@@ -6,7 +6,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { useStores } from '@/hooks/use-stores';
 
 const PROBLEM_MESSAGES: Record<Problem, string> = {
-  readFailed: 'Some saved data couldn’t be read, so defaults are in use. Check your limits and schedules.',
+  readFailed: 'Some saved data couldn’t be read, so defaults are in use.',
   writeFailed: 'A change couldn’t be saved. Check that your phone has free storage.',
   unexpectedError: 'Something went wrong. Try again.',
 };

@@ -11,7 +11,7 @@ import { END_REASON_LABELS } from '@/controllers/text/labels';
 import { getUsedBytes } from '@/domain/data-usage';
 import { getMeteredDurationMs, type EndReason } from '@/domain/session';
 import type { SessionSummary } from '@/domain/usage-history';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useClockFormat } from '@/hooks/use-clock-format';
 import { useStores } from '@/hooks/use-stores';
 import type { Stores } from '@/store/create-stores';
 import { capitalizeText, formatBytes, formatDayAndTime, formatDuration } from '@/utils/format';
@@ -38,8 +38,8 @@ type SessionRowProps = {
 };
 
 function SessionRow({ icon, iconTone, startedAt, today, status, totals }: SessionRowProps) {
-  const { clock } = useRuntime().services;
-  const title = capitalizeText(formatDayAndTime(new Date(startedAt), today, clock.uses24HourClock()));
+  const { uses24HourClock } = useClockFormat();
+  const title = capitalizeText(formatDayAndTime(new Date(startedAt), today, uses24HourClock));
   const label = [title, totals?.durationText, totals?.bytesText, status].filter(Boolean).join(', ');
 
   return (

@@ -1,11 +1,5 @@
 import type { NetworkConfig } from '@/domain/hotspot-config';
-import {
-  getDataLimitBytes,
-  getEnabledLimits,
-  getPlanLimitBytes,
-  type LimitKind,
-  type LimitSettings,
-} from '@/domain/limits';
+import { getDataLimitBytes, getEnabledLimits, type LimitKind, type LimitSettings } from '@/domain/limits';
 import type { EndReason, SessionState } from '@/domain/session';
 import type { StartBlocker } from '@/domain/start-blocker';
 import type { ControlMode, SystemErrorCode, TetherKind } from '@/domain/system';
@@ -51,7 +45,9 @@ export const END_REASON_LABELS: Record<EndReason, string> = {
   error: 'Couldn’t start',
 };
 
-export const SYSTEM_ERROR_MESSAGES: Record<SystemErrorCode | 'timeout', string> = {
+export type FailureCause = SystemErrorCode | 'timeout' | 'serviceRefused';
+
+export const SYSTEM_ERROR_MESSAGES: Record<FailureCause, string> = {
   permissionDenied: 'Android doesn’t let Spotkeeper do this. Use the system settings instead.',
   carrierRefused: 'Your carrier only allows sharing from the system settings.',
   unsupported: 'This phone doesn’t support it.',
@@ -61,6 +57,7 @@ export const SYSTEM_ERROR_MESSAGES: Record<SystemErrorCode | 'timeout', string> 
     'Android’s sharing service isn’t available. Check that airplane mode is off, then try again.',
   internalError: 'Android reported a problem. Try again.',
   timeout: 'Android didn’t answer within 15 seconds. Try again.',
+  serviceRefused: 'Android didn’t let Spotkeeper run in the background. Check Permissions in Settings.',
 };
 
 export const STILL_ON_MESSAGE = 'The hotspot is still on';
@@ -85,7 +82,7 @@ export function describeLimits(limits: LimitSettings): string[] {
     timer: formatMinutes(limits.timerMinutes),
     data: formatBytes(getDataLimitBytes(limits)),
     battery: `${limits.batteryPercent}% battery`,
-    plan: `${formatBytes(getPlanLimitBytes(limits))} plan`,
+    plan: `${limits.planGb} GB plan`,
     idle: `${formatMinutes(limits.idleMinutes)} idle`,
   };
   return getEnabledLimits(limits).map((kind) => descriptions[kind]);

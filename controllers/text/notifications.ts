@@ -1,4 +1,4 @@
-import { getDataLimitBytes, getPlanLimitBytes } from '@/domain/limits';
+import { getDataLimitBytes } from '@/domain/limits';
 import type { ScheduleRun } from '@/domain/schedule';
 import { getTimerMinutes, type EndReason, type Session, type StartTrigger } from '@/domain/session';
 import type { TetherKind } from '@/domain/system';
@@ -34,7 +34,7 @@ export function describeEndReason(session: Session, reason: EndReason): string {
     timer: `Your ${formatMinutes(getTimerMinutes(session))} timer ended.`,
     data: `Your ${formatBytes(getDataLimitBytes(limits))} data limit was reached.`,
     battery: `The battery reached your ${limits.batteryPercent}% limit.`,
-    plan: `Your ${formatBytes(getPlanLimitBytes(limits))} plan limit was reached for this cycle.`,
+    plan: `Your ${limits.planGb} GB plan limit was reached for this cycle.`,
     idle: `No device was connected for ${formatMinutes(limits.idleMinutes)}.`,
     schedule: 'Your schedule said it was time to stop.',
     bluetooth: 'Your Bluetooth device disconnected.',
@@ -121,6 +121,13 @@ export const LIMITS_UNREADABLE_ALERT: Alert = {
   tapAction: 'openApp',
 };
 
+export const SCHEDULES_UNREADABLE_ALERT: Alert = {
+  id: 'schedules-unreadable',
+  title: 'Your schedules can’t run',
+  body: 'They couldn’t be read from the phone’s storage. Tap to try again.',
+  tapAction: 'openApp',
+};
+
 function createWarning(session: Session, title: string, body: string): NotificationContent {
   return { id: `warning-${session.id}`, title, body };
 }
@@ -150,7 +157,7 @@ export function createPlanWarning(session: Session, canToggleHotspot: boolean): 
   return {
     id: 'plan-warning',
     title: '80% of your plan limit used',
-    body: `${describeLimitEffect(canToggleHotspot)} at ${formatBytes(getPlanLimitBytes(session.limits))} this cycle.`,
+    body: `${describeLimitEffect(canToggleHotspot)} at ${session.limits.planGb} GB this cycle.`,
   };
 }
 

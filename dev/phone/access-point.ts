@@ -4,6 +4,9 @@ import { getCapabilities } from './phone-state';
 import type { Platform } from './platform';
 import type { ScheduledTask } from './virtual-clock';
 
+/** The part of `stopDelayMs` during which traffic still flows. */
+export const UNTETHER_FRACTION = 0.5;
+
 /** Android's tethering service, for Wi-Fi. It outlives the app's process. */
 export type AccessPoint = {
   /** Null when the system never answers. */
@@ -53,7 +56,12 @@ export function createAccessPoint({ store, clock, host }: Platform): AccessPoint
     // Android can also ignore a stop without any error.
     if (state.stopBehavior === 'stall') return null;
     if (state.stopBehavior !== 'confirm') return state.stopBehavior;
-    if (state.wifiState !== 'off') scheduleTransition(state.stopDelayMs, () => setOn(false));
+    if (state.wifiState === 'off') return null;
+    // The interface is untethered first, and the access point shuts down after it.
+    scheduleTransition(state.stopDelayMs * UNTETHER_FRACTION, () => {
+      store.setState({ wifiState: 'changing' });
+      scheduleTransition(state.stopDelayMs * (1 - UNTETHER_FRACTION), () => setOn(false));
+    });
     return null;
   }
 

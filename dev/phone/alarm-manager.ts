@@ -1,7 +1,8 @@
+import type { HeadlessEvent } from '@/domain/system-event';
 import type { DeadlineAlarm } from '@/modules/hotspot-service/types';
 
 import type { AccessPoint } from './access-point';
-import { addNotification, getPermissions } from './phone-state';
+import { addNotification, getPermissions, type PostedNotification } from './phone-state';
 import type { Platform } from './platform';
 import type { ScheduledTask } from './virtual-clock';
 
@@ -20,34 +21,41 @@ export function createAlarmManager({ store, clock, host }: Platform, accessPoint
   let deadlineTask: ScheduledTask | null = null;
   let scheduleTask: ScheduledTask | null = null;
 
+  function isExact(): boolean {
+    return getPermissions(store.getState()).exactAlarms !== 'denied';
+  }
+
+  function dispatchAlarmEvent(event: HeadlessEvent): void {
+    if (isExact()) host.dispatchHeadlessEvent(event);
+    else host.dispatchUnexemptEvent(event);
+  }
+
   function scheduleAlarm(delayMs: number, fire: () => void): ScheduledTask {
-    const isExact = getPermissions(store.getState()).exactAlarms !== 'denied';
-    return clock.schedule(delayMs + (isExact ? 0 : INEXACT_ALARM_DELAY_MS), fire);
+    return clock.schedule(delayMs + (isExact() ? 0 : INEXACT_ALARM_DELAY_MS), fire);
   }
 
   function runWatchdog({ stoppedNotice, stillOnAlert }: DeadlineAlarm): void {
     accessPoint.requestStop();
-    deadlineTask = clock.schedule(WATCHDOG_CONFIRMATION_MS, () =>
-      store.setState((state) =>
-        addNotification(
-          state,
-          state.wifiState === 'on'
-            ? { ...stillOnAlert, kind: 'alert' }
-            : { ...stoppedNotice, kind: 'notice', tapAction: 'openApp' },
-        ),
-      ),
-    );
+    deadlineTask = clock.schedule(WATCHDOG_CONFIRMATION_MS, () => {
+      const state = store.getState();
+      const notification: PostedNotification =
+        state.wifiState === 'on'
+          ? { ...stillOnAlert, kind: 'alert' }
+          : { ...stoppedNotice, kind: 'notice', tapAction: 'openApp' };
+      store.setState({ ...addNotification(state, notification), widget: null });
+      host.dispatchHeadlessEvent({ type: 'reconcileRequested' });
+    });
   }
 
   function fireDeadlineAlarm(alarm: DeadlineAlarm): void {
     store.setState({ deadlineAlarm: null });
     deadlineTask = clock.schedule(WATCHDOG_TIMEOUT_MS, () => runWatchdog(alarm));
-    host.dispatchHeadlessEvent({ type: 'deadlineReached', sessionId: alarm.sessionId });
+    dispatchAlarmEvent({ type: 'deadlineReached', sessionId: alarm.sessionId });
   }
 
   function fireScheduleAlarm(): void {
     store.setState({ scheduleAlarmEpochMs: null });
-    host.dispatchHeadlessEvent({ type: 'scheduleDue' });
+    dispatchAlarmEvent({ type: 'scheduleDue' });
   }
 
   return {

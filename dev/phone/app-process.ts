@@ -4,7 +4,7 @@ import { createRuntime, type Runtime } from '@/controllers/create-runtime';
 import type { HeadlessEvent, ModuleEvents } from '@/domain/system-event';
 import type { Services } from '@/services/create-services';
 
-import type { PhoneState } from './phone-state';
+import { getPermissions, type PhoneState } from './phone-state';
 import type { VirtualClock } from './virtual-clock';
 
 const SERVICE_RESTART_DELAY_MS = 1000;
@@ -22,7 +22,10 @@ export type ProcessHost = {
   /** Starts the process if it is dead. */
   bringToForeground(): Runtime;
   sendToBackground(): void;
+  /** For a source that Android allows to start the foreground service, such as an exact alarm or a tap. */
   dispatchHeadlessEvent(event: HeadlessEvent): void;
+  /** For an inexact alarm, a widget update or a Bluetooth broadcast: the task may run without the service. */
+  dispatchUnexemptEvent(event: HeadlessEvent): void;
   addListener(name: EventName, listener: Listener): void;
   emit(name: EventName, payload?: unknown): void;
   /** Android restarts the sticky foreground service, if it was running. */
@@ -112,6 +115,17 @@ export function createProcessHost({ store, clock, createServices, onCall, onKill
       });
   }
 
+  function canStartService(): boolean {
+    return (
+      isForeground || isServiceRunning() || getPermissions(store.getState()).batteryExemption !== 'denied'
+    );
+  }
+
+  function dispatchUnexemptEvent(event: HeadlessEvent): void {
+    if (canStartService()) dispatchHeadlessEvent(event);
+    else void startOrThaw().handleHeadlessEvent(event);
+  }
+
   function kill(): void {
     if (isServiceRunning()) {
       clock.schedule(SERVICE_RESTART_DELAY_MS, () => dispatchHeadlessEvent({ type: 'reconcileRequested' }));
@@ -129,14 +143,14 @@ export function createProcessHost({ store, clock, createServices, onCall, onKill
   return {
     getRuntime: () => runtime,
     isForeground: () => isForeground,
-    canStartService: () =>
-      isForeground || isServiceRunning() || !store.getState().deniedPermissions.includes('batteryExemption'),
+    canStartService,
     bringToForeground() {
       setForeground(true);
       return startOrThaw();
     },
     sendToBackground: () => setForeground(false),
     dispatchHeadlessEvent,
+    dispatchUnexemptEvent,
     addListener: (name, listener) => listeners.push({ name, listener }),
     emit,
     kill,

@@ -182,7 +182,7 @@ export function getPermissions({ apiLevel, deniedPermissions }: PhoneState): Per
     writeSettings: getStatus('writeSettings', apiLevel < 36),
     exactAlarms: getStatus('exactAlarms', apiLevel >= 31),
     bluetooth: getStatus('bluetooth', apiLevel >= 31),
-    batteryExemption: getStatus('batteryExemption'),
+    batteryExemption: getStatus('batteryExemption', apiLevel >= 31),
     isNearbyDevicesLocation: apiLevel < 33,
   };
 }

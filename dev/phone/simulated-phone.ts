@@ -152,7 +152,7 @@ export function createSimulatedPhone({ startTime, state, records = {} }: PhoneOp
   function setBluetoothConnected(address: string, isConnected: boolean): void {
     const { bluetoothTriggerAddresses, deniedPermissions } = store.getState();
     if (!bluetoothTriggerAddresses.includes(address) || deniedPermissions.includes('bluetooth')) return;
-    host.dispatchHeadlessEvent({
+    host.dispatchUnexemptEvent({
       type: isConnected ? 'bluetoothConnected' : 'bluetoothDisconnected',
       address,
     });

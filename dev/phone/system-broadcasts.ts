@@ -27,13 +27,16 @@ export function broadcastStateChanges({ store, host }: Platform): void {
     }
     if (hasChanged(getConnectedClients) && getCapabilities(state).canReadMacAddresses)
       host.emit('clientsChanged');
-    if (hasChanged(({ battery }) => battery) && state.ongoingNotification !== null)
-      host.emit('batteryChanged');
+    const isBatteryReported =
+      state.ongoingNotification !== null
+        ? hasChanged(({ battery }) => battery)
+        : host.isForeground() && hasChanged(({ battery }) => battery.isCharging);
+    if (isBatteryReported) host.emit('batteryChanged');
 
     const isAlarmGrant =
       getPermissions(previous).exactAlarms === 'denied' && getPermissions(state).exactAlarms === 'granted';
-    if (isAlarmGrant || state.widgetCount !== previous.widgetCount) {
-      host.dispatchHeadlessEvent({ type: 'reconcileRequested' });
-    }
+    if (isAlarmGrant) host.dispatchHeadlessEvent({ type: 'reconcileRequested' });
+    if (state.widgetCount !== previous.widgetCount)
+      host.dispatchUnexemptEvent({ type: 'reconcileRequested' });
   });
 }

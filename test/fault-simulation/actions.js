@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CAR, GUEST_PHONE, LAPTOP } from '@/dev/sample-data';
 import { DEFAULT_LIMITS } from '@/domain/limits';
@@ -116,6 +116,10 @@ const ACTIONS = {
   setStartDelay: updatePhone('startDelayMs', fc.constantFrom(200, 1500, 20 * SECOND_MS)),
   setStopBehavior: updatePhone('stopBehavior', fc.constantFrom('confirm', 'stall', 'internalError')),
   setShizukuStatus: updatePhone('shizukuStatus', fc.constantFrom('ready', 'notRunning'), 2),
+  setDeniedPermissions: updatePhone(
+    'deniedPermissions',
+    fc.constantFrom([], ['batteryExemption'], ['batteryExemption', 'exactAlarms']),
+  ),
   setCountersUnavailable: updatePhone('areCountersUnavailable', fc.boolean()),
   setUnreadableKeys: updatePhone('unreadableKeys', storageKeysArbitrary),
   setUnwritableKeys: updatePhone('unwritableKeys', storageKeysArbitrary),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import * as routineNotices from '@/controllers/post-routine-notice';
 import * as dataUsage from '@/domain/data-usage';

@@ -1,5 +1,5 @@
 // Usage: npm run fault-simulation -- SEQUENCE_COUNT SEED
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFaultProperty } from './property';
 

@@ -5,6 +5,7 @@ import {
   getNotificationTexts,
   getSession,
   MINUTE_MS,
+  runCommand,
   SECOND_MS,
   setUpPhone,
   startSharing,
@@ -58,6 +59,7 @@ describe('the Bluetooth trigger', () => {
   /** The process is dead when the first device connects. */
   async function setUpTrigger(setup, bluetoothTriggerDevices = [CAR]) {
     const phone = setUpPhone({
+      state: { deniedPermissions: [] },
       ...setup,
       settings: { isBluetoothTriggerEnabled: true, bluetoothTriggerDevices },
     });
@@ -142,6 +144,23 @@ describe('the Bluetooth trigger', () => {
     await phone.dispatchHeadlessEvent({ type: 'bluetoothConnected', address: HEADPHONES.address });
 
     expect(getSession(phone)).toBeNull();
+  });
+
+  test('does not stop after the trigger has been switched off', async () => {
+    const phone = await connectCar();
+    await phone.setBluetoothConnected(CAR.address, false);
+
+    await runCommand(phone, 'updateSettings', { isBluetoothTriggerEnabled: false });
+    await phone.advanceTime(5 * MINUTE_MS);
+
+    expect(getSession(phone).state).toBe('on');
+  });
+
+  test('does not start when Android refuses the foreground service', async () => {
+    const phone = await connectCar({ state: { deniedPermissions: ['batteryExemption'] } });
+
+    expect(phone.getState().wifiState).toBe('off');
+    expect(getNotificationTexts(phone)).toEqual([expect.stringContaining('run in the background')]);
   });
 
   test('checks the start preconditions', async () => {

@@ -23,6 +23,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-battery', () => ({
+  addBatteryStateListener: jest.fn(),
   BatteryState: {},
   getPowerStateAsync: async () => ({ batteryLevel: 0.5, batteryState: 1 }),
 }));

@@ -133,6 +133,15 @@ describe('a key that could not be read', () => {
     return phone;
   }
 
+  test('alerts when a schedule alarm finds it so', async () => {
+    const phone = await createPhoneWithSchedule();
+    await phone.update({ unreadableKeys: ['schedules'] });
+
+    await phone.dispatchHeadlessEvent({ type: 'scheduleDue' });
+
+    expect(phone.getState().notifications).toMatchObject([{ id: 'schedules-unreadable' }]);
+  });
+
   test('is not overwritten', async () => {
     const phone = await addScheduleWhileUnreadable();
 

@@ -159,8 +159,7 @@ describe('start blockers', () => {
   test('plugging the phone in enables the toggle', async () => {
     const phone = await renderScenario('home-battery-low');
 
-    await phone.update({ battery: { percent: 17, isCharging: true } });
-    await performAction(phone, () => jest.advanceTimersByTime(5 * SECOND_MS));
+    await performAction(phone, () => phone.update({ battery: { percent: 17, isCharging: true } }));
 
     expect(getToggle()).toBeEnabled();
   });
