@@ -6,6 +6,7 @@ import type { Scenario } from './scenario';
 import { SCHEDULES_SCENARIOS } from './schedules';
 import { SETTINGS_SCENARIOS } from './settings';
 import { SHARING_SCENARIOS } from './sharing';
+import { SIZED_SCENARIOS } from './sized';
 import { SPEED_SCENARIOS } from './speed';
 import { USAGE_SCENARIOS } from './usage';
 
@@ -19,4 +20,5 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...SCHEDULES_SCENARIOS,
   ...SPEED_SCENARIOS,
   ...SETTINGS_SCENARIOS,
+  ...SIZED_SCENARIOS,
 };
