@@ -17,6 +17,10 @@ export type ConfigController = {
   adoptSystemConfig(): Promise<void>;
   /** On the first start of a fresh install, stores and returns a generated configuration to start with. */
   prepareFirstStart(): Promise<NetworkConfig | null>;
+  /** Follows a confirmed start. */
+  confirmStartedConfig(): Promise<void>;
+  /** Follows a failed start, whose generated configuration may never have reached the system. */
+  discardUnconfirmedConfig(): Promise<void>;
   /** Writes `config` to the system and stores it. */
   writeConfig(config: NetworkConfig): Promise<ConfigWriteResult>;
   /** Stores what the owner says Android's hotspot page shows. */
@@ -29,6 +33,7 @@ function isValid(config: NetworkConfig): boolean {
 
 export function createConfigController({ services, stores }: Context): ConfigController {
   const { hotspot, random, clock } = services;
+  let isStoredConfigUnconfirmed = false;
 
   function storeConfig(config: NetworkConfig): Promise<boolean> {
     const record = {
@@ -60,7 +65,20 @@ export function createConfigController({ services, stores }: Context): ConfigCon
     const systemConfig = await hotspot.getConfig();
     if (!systemConfig || !(await storePreviousConfig(systemConfig))) return null;
     const config = generateNetworkConfig(random.getRandomBytes);
+    isStoredConfigUnconfirmed = true;
     return (await storeConfig(config)) ? config : null;
+  }
+
+  function confirmStartedConfig(): Promise<void> {
+    isStoredConfigUnconfirmed = false;
+    return adoptSystemConfig();
+  }
+
+  async function discardUnconfirmedConfig(): Promise<void> {
+    if (!isStoredConfigUnconfirmed) return;
+    isStoredConfigUnconfirmed = false;
+    await stores.config.update(() => null);
+    await adoptSystemConfig();
   }
 
   async function writeConfig(config: NetworkConfig): Promise<ConfigWriteResult> {
@@ -83,5 +101,12 @@ export function createConfigController({ services, stores }: Context): ConfigCon
     return (await storeConfig(config)) ? 'saved' : 'storageFailed';
   }
 
-  return { adoptSystemConfig, prepareFirstStart, writeConfig, confirmConfig };
+  return {
+    adoptSystemConfig,
+    prepareFirstStart,
+    confirmStartedConfig,
+    discardUnconfirmedConfig,
+    writeConfig,
+    confirmConfig,
+  };
 }

@@ -1,4 +1,5 @@
 import type { Instant } from '@/domain/session';
+import type { NotificationContent } from '@/modules/hotspot-service/types';
 import type { Services } from '@/services/create-services';
 import type { Stores } from '@/store/create-stores';
 
@@ -9,6 +10,11 @@ export type Context = {
   getNow(): Instant;
   /** Adds a redacted entry to the diagnostics log. */
   logError(source: string, error: unknown): void;
+  /**
+   * Posts beside the queue: a notice waits on Android's broadcast queue, which would delay polls and stops.
+   * Resolves to whether it was posted.
+   */
+  postNotice(notice: NotificationContent): Promise<boolean>;
   /** Queues `handler` as a later event. A handler never awaits this: the queue is serial. */
   dispatch<Result>(eventName: string, handler: () => Result | Promise<Result>): Promise<Result | undefined>;
 };

@@ -77,17 +77,20 @@ export function createCommands(
     return (...parameters) => dispatch(name, () => handler(...parameters));
   }
 
-  async function toggleHotspot(): Promise<void> {
+  function toggleHotspot(): Queued {
     const wasOpen = selectOpenSession(stores) !== null;
-    await reconcile();
-    // The tap meant the opposite of what Home showed. If the system is there already, there is nothing to do.
-    if (wasOpen === (selectOpenSession(stores) !== null)) await toggle.toggle('app');
+    return dispatch('toggleHotspot', async () => {
+      await reconcile();
+      // The tap meant the opposite of what Home showed. If the system is there already, there is nothing to do.
+      if (wasOpen === (selectOpenSession(stores) !== null)) await toggle.toggle('app');
+    });
   }
 
   async function saveConfig(networkConfig: NetworkConfig): Promise<ConfigWriteResult> {
     await reconcile();
     const result = await config.writeConfig(networkConfig);
-    if (result === 'written' && selectOpenSession(stores)?.stopReason === null) await session.stop(null);
+    if (result === 'written' && selectOpenSession(stores)?.stopReason === null)
+      await session.stopSession(null);
     return result;
   }
 
@@ -112,7 +115,7 @@ export function createCommands(
 
   return {
     refresh: createCommand('refresh', refresh),
-    toggleHotspot: createCommand('toggleHotspot', toggleHotspot),
+    toggleHotspot,
     openSystemPage: createCommand('openSystemPage', toggle.openSystemPage),
     extendTimer: createCommand('extendTimer', limits.extendTimer),
     dismissStartError: createCommand('dismissStartError', session.dismissError),

@@ -11,6 +11,7 @@ import { createLimitsController, type LimitsController } from './limits-controll
 import { createMeterController, type MeterController } from './meter-controller';
 import { createSchedulesController, type SchedulesController } from './schedules-controller';
 import { createSessionController, type SessionController } from './session-controller';
+import { createSessionSyncController, type SessionSyncController } from './session-sync-controller';
 import { createSessionWriter, type SessionWriter } from './session-writer';
 import { createSpeedTestController, type SpeedTestController } from './speed-test-controller';
 import { createSurfacesController, type SurfacesController } from './surfaces-controller';
@@ -30,6 +31,7 @@ export type Controllers = {
   meter: MeterController;
   schedules: SchedulesController;
   session: SessionController;
+  sessionSync: SessionSyncController;
   sessionWriter: SessionWriter;
   speedTest: SpeedTestController;
   surfaces: SurfacesController;
@@ -56,7 +58,6 @@ export function createControllers(context: Context): Controllers {
     watch,
     config,
     history,
-    meter,
     publishForegroundService,
   });
   const toggle = createToggleController(context, { session, watch, publishForegroundService });
@@ -70,6 +71,14 @@ export function createControllers(context: Context): Controllers {
     meter,
     schedules: createSchedulesController(context, toggle),
     session,
+    sessionSync: createSessionSyncController(context, {
+      sessionWriter,
+      session,
+      system,
+      watch,
+      config,
+      meter,
+    }),
     sessionWriter,
     speedTest: createSpeedTestController(context, meter),
     surfaces,

@@ -1,4 +1,5 @@
 import type { HeadlessEvent } from '@/domain/system-event';
+import type { NotificationContent } from '@/modules/hotspot-service/types';
 import type { Services } from '@/services/create-services';
 import { createStores, reportProblem, type Stores } from '@/store/create-stores';
 
@@ -7,7 +8,7 @@ import { createCommands, type Commands } from './create-commands';
 import { createControllers } from './create-controllers';
 import { createEventQueue } from './event-queue';
 import { createReconciler } from './reconciler';
-import { routeHeadlessEvent, subscribeToSystemEvents } from './system-events';
+import { createHeadlessDispatcher, subscribeToSystemEvents } from './system-events';
 
 export type Runtime = {
   services: Services;
@@ -26,10 +27,12 @@ export function createRuntime(services: Services): Runtime {
     stores,
     getNow: () => ({ time: services.clock.getTime(), elapsedMs: services.clock.getElapsedMs() }),
     logError: (source, error) => controllers.diagnostics.logError(source, error),
+    postNotice,
     dispatch,
   };
   const controllers = createControllers(context);
   const reconciler = createReconciler(context, controllers);
+  const dispatchHeadlessEvent = createHeadlessDispatcher(context, controllers, reconciler);
 
   function dispatch<Result>(
     eventName: string,
@@ -48,18 +51,27 @@ export function createRuntime(services: Services): Runtime {
     });
   }
 
+  function postNotice(notice: NotificationContent): Promise<boolean> {
+    const result = services.notifications.postNotice(notice).then(
+      () => true,
+      (error) => {
+        context.logError('postNotice', error);
+        return false;
+      },
+    );
+    queue.trackWork(result);
+    return result;
+  }
+
   async function handleHeadlessEvent(event: HeadlessEvent): Promise<void> {
-    void dispatch(event.type, async () => {
-      await reconciler.reconcile();
-      await routeHeadlessEvent(event, context, controllers);
-      await controllers.schedules.runDueSchedules();
-    });
+    dispatchHeadlessEvent(event);
     await queue.waitUntilDrained();
   }
 
   void dispatch('processStarted', async () => {
-    await reconciler.refresh();
-    controllers.session.resumeStop();
+    await reconciler.reconcile();
+    await controllers.session.resumeRequest();
+    await controllers.schedules.runDueSchedules();
   });
   subscribeToSystemEvents(context, controllers, reconciler);
 

@@ -47,21 +47,23 @@ export function createDevicesController(context: Context): DevicesController {
   let isListVisible = false;
 
   /** With MAC addresses, the system pushes every change. Without, the list is only as fresh as its probe. */
-  function isListLive(): boolean {
+  function isListEventDriven(): boolean {
     return selectCapabilities(stores).canReadMacAddresses;
   }
 
   /** Identifies the session and the method that a reading belongs to. Null while the hotspot is not on. */
   function getSource(): string | null {
     const session = selectOpenSession(stores);
-    return session && stores.system.getState().wifiState === 'on' ? `${session.id}:${isListLive()}` : null;
+    return session && stores.system.getState().wifiState === 'on'
+      ? `${session.id}:${isListEventDriven()}`
+      : null;
   }
 
   /** Infinity when nothing needs a periodic read. */
   function getRefreshIntervalMs(): number {
     const { isForeground, hasWidget } = stores.system.getState();
     if (isForeground && isListVisible) return VISIBLE_REFRESH_INTERVAL_MS;
-    if (isListLive())
+    if (isListEventDriven())
       return stores.clients.getState().status === 'available' ? Infinity : BACKGROUND_PROBE_INTERVAL_MS;
     if (isForeground) return FOREGROUND_PROBE_INTERVAL_MS;
     return hasWidget || selectOpenSession(stores)?.limits.idleEnabled
@@ -72,7 +74,7 @@ export function createDevicesController(context: Context): DevicesController {
   function getNextReadElapsedMs(): number {
     if (getSource() === null || pendingRead) return Infinity;
     const intervalMs = getRefreshIntervalMs();
-    const canReadAtOnce = isListLive() || stores.system.getState().isForeground;
+    const canReadAtOnce = isListEventDriven() || stores.system.getState().isForeground;
     if (canReadAtOnce && readSource !== getSource()) return clock.getElapsedMs();
     return intervalMs === Infinity ? Infinity : readStartElapsedMs + intervalMs;
   }
@@ -120,8 +122,8 @@ export function createDevicesController(context: Context): DevicesController {
     }
     const isFromOtherSource = readSource !== null && readSource !== source;
     const isProbeExpired = clock.getElapsedMs() - readStartElapsedMs > MAX_PROBE_AGE_MS;
-    const isUnmaintained = !isListLive() && (getRefreshIntervalMs() === Infinity || isProbeExpired);
-    if (status === 'hotspotOff' || isFromOtherSource || isUnmaintained) {
+    const hasNoConsumer = !isListEventDriven() && (getRefreshIntervalMs() === Infinity || isProbeExpired);
+    if (status === 'hotspotOff' || isFromOtherSource || hasNoConsumer) {
       readSource = null;
       await storeClients('unknown', []);
     }
@@ -152,7 +154,7 @@ export function createDevicesController(context: Context): DevicesController {
 
   function getIdleMs(): number {
     if (emptyInterval === null) return 0;
-    const isCurrent = isListLive() && readSource === getSource() && pendingRead === null;
+    const isCurrent = isListEventDriven() && readSource === getSource() && pendingRead === null;
     return (isCurrent ? clock.getElapsedMs() : emptyInterval.endElapsedMs) - emptyInterval.startElapsedMs;
   }
 

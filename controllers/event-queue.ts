@@ -1,27 +1,32 @@
 export type EventQueue = {
   /** Runs `task` after every earlier task has settled. */
   enqueue<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Makes `waitUntilDrained` wait for `work`, which runs beside the queue and must not reject. */
+  trackWork(work: Promise<unknown>): void;
   /** Resolves when no task is left, including tasks that were added in the meantime. */
   waitUntilDrained(): Promise<void>;
 };
 
 export function createEventQueue(): EventQueue {
   let tail: Promise<unknown> = Promise.resolve();
+  const pendingWork = new Set<Promise<unknown>>();
 
   function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = tail.then(task);
     // The caller of `enqueue` receives the rejection; later tasks must still run.
     tail = Promise.allSettled([result]);
+    trackWork(tail);
     return result;
   }
 
-  async function waitUntilDrained(): Promise<void> {
-    let awaitedTail;
-    do {
-      awaitedTail = tail;
-      await awaitedTail;
-    } while (awaitedTail !== tail);
+  function trackWork(work: Promise<unknown>): void {
+    pendingWork.add(work);
+    void work.then(() => pendingWork.delete(work));
   }
 
-  return { enqueue, waitUntilDrained };
+  async function waitUntilDrained(): Promise<void> {
+    while (pendingWork.size > 0) await Promise.all(pendingWork);
+  }
+
+  return { enqueue, trackWork, waitUntilDrained };
 }

@@ -2,11 +2,13 @@ import { getBillingCycle } from '@/domain/billing-cycle';
 import { toLocalDate } from '@/domain/local-date';
 import type { EndReason, Session } from '@/domain/session';
 import { addSessionSummary, addSessionToDays } from '@/domain/usage-history';
+import { reportProblem } from '@/store/create-stores';
 
 import type { Context } from './context';
 import { postRoutineNotice } from './post-routine-notice';
+import { selectIsRecordDamaged } from './selectors';
 import type { SessionWriter } from './session-writer';
-import { createEndNotice, getStillOnAlertId } from './text/notifications';
+import { createEndNotice, getOpenSessionNotificationIds } from './text/notifications';
 
 export type HistoryKind = 'speedResults' | 'sessions' | 'dailyUsage' | 'unnamedDevices';
 
@@ -19,6 +21,7 @@ export type HistoryController = {
 
 export function createHistoryController(context: Context, sessionWriter: SessionWriter): HistoryController {
   const { services, stores } = context;
+  let notifiedSessionId: string | null = null;
 
   async function archiveSession(session: Session, endReason: EndReason): Promise<void> {
     stores.dailyUsage.stage((days) => addSessionToDays(days, session));
@@ -27,28 +30,52 @@ export function createHistoryController(context: Context, sessionWriter: Session
     if (results.every(Boolean)) sessionWriter.stage({ isArchived: true });
   }
 
-  async function notifyEnd(session: Session, endReason: EndReason): Promise<void> {
+  async function postEndNotice(session: Session, endReason: EndReason): Promise<boolean> {
     const { tethers, isForeground } = stores.system.getState();
     const activeTethers = tethers.filter((tether) => tether.active).map((tether) => tether.kind);
     const notice = createEndNotice(session, endReason, activeTethers);
-    await services.notifications.dismissAlert(getStillOnAlertId(session));
-    if (endReason === 'error') {
-      if (!isForeground || session.trigger !== 'app') await services.notifications.postNotice(notice);
-    } else if (endReason !== 'user') {
-      await postRoutineNotice(context, notice);
-    }
-    sessionWriter.stage({ isEndNotified: true });
+    const isShownOnHome =
+      endReason === 'user' || (endReason === 'error' && isForeground && session.trigger === 'app');
+    if (isShownOnHome) return true;
+    return endReason === 'error' ? context.postNotice(notice) : postRoutineNotice(context, notice);
+  }
+
+  async function notifyEnd(session: Session, endReason: EndReason): Promise<void> {
+    notifiedSessionId = session.id;
+    await Promise.all(
+      getOpenSessionNotificationIds(session).map((id) => services.notifications.dismissAlert(id)),
+    );
+    void postEndNotice(session, endReason).then((isPosted) =>
+      context.dispatch('endNotified', async () => {
+        if (isPosted && stores.session.getValue()?.id === session.id)
+          await sessionWriter.save({ isEndNotified: true });
+      }),
+    );
   }
 
   async function finalizeSession(): Promise<void> {
     const session = stores.session.getValue();
     if (!session?.endReason) return;
     if (!session.isArchived) await archiveSession(session, session.endReason);
-    if (!session.isEndNotified) await notifyEnd(session, session.endReason);
+    if (!session.isEndNotified && notifiedSessionId !== session.id)
+      await notifyEnd(session, session.endReason);
     await stores.session.flush();
   }
 
-  function clearDailyUsage(): Promise<boolean> {
+  function clearSessions(): Promise<boolean> {
+    // Home shows the latest session from its own record.
+    stores.session.stage((session) => (session?.isArchived ? null : session));
+    return Promise.all([stores.sessionHistory.update(() => []), stores.session.flush()]).then((results) =>
+      results.every(Boolean),
+    );
+  }
+
+  async function clearDailyUsage(): Promise<boolean> {
+    // Without the limits, the cycle that must be kept is unknown.
+    if (selectIsRecordDamaged(stores, 'limits')) {
+      reportProblem(stores, 'readFailed');
+      return false;
+    }
     const limits = stores.limits.getValue();
     const cycleStartDate = toLocalDate(getBillingCycle(limits.planCycle, services.clock.getTime()).start);
     return stores.dailyUsage.update((days) =>
@@ -66,13 +93,13 @@ export function createHistoryController(context: Context, sessionWriter: Session
   }
 
   async function clearHistory(kinds: HistoryKind[]): Promise<boolean> {
-    const clearers: Record<HistoryKind, () => Promise<boolean>> = {
+    const clearByKind: Record<HistoryKind, () => Promise<boolean>> = {
       speedResults: () => stores.speedResults.update(() => []),
-      sessions: () => stores.sessionHistory.update(() => []),
+      sessions: clearSessions,
       dailyUsage: clearDailyUsage,
       unnamedDevices: clearUnnamedDevices,
     };
-    const results = await Promise.all(kinds.map((kind) => clearers[kind]()));
+    const results = await Promise.all(kinds.map((kind) => clearByKind[kind]()));
     return results.every(Boolean);
   }
 

@@ -3,8 +3,8 @@ import {
   ALERT_INTERVAL_MS,
   applyLimits,
   canExtendTimer,
+  extendTimer,
   getTimerDeadlineElapsedMs,
-  TIMER_EXTENSION_MINUTES,
   type Session,
 } from '@/domain/session';
 
@@ -14,7 +14,7 @@ import { selectCapabilities, selectOpenSession } from './selectors';
 import type { SessionController } from './session-controller';
 import type { SessionWriter } from './session-writer';
 import type { SystemController } from './system-controller';
-import { createStillOnAlert, getStillOnAlertId } from './text/notifications';
+import { createStillOnAlert, getStillOnAlertId, getWarningId } from './text/notifications';
 
 export type LimitsController = {
   /** Stops the hotspot at a reached limit; without control, alerts every minute instead. */
@@ -76,7 +76,7 @@ export function createLimitsController(
     }
     const isAlertDue = !isAlerting || clock.getElapsedMs() >= (session.actionDeadlineElapsedMs ?? 0);
     if (isAlertDue) await system.readCapabilities();
-    if (selectCapabilities(stores).canToggleHotspot) await dependencies.session.stop(limit);
+    if (selectCapabilities(stores).canToggleHotspot) await dependencies.session.stopSession(limit);
     else if (isAlertDue) await alertOwner(session, limit);
   }
 
@@ -92,10 +92,12 @@ export function createLimitsController(
     return isSaved;
   }
 
-  async function extendTimer(sessionId: string): Promise<void> {
+  async function extendSessionTimer(sessionId: string): Promise<void> {
     const session = selectOpenSession(stores);
     if (session?.id !== sessionId || !canExtendTimer(session)) return;
-    await sessionWriter.save({ extensionMinutes: session.extensionMinutes + TIMER_EXTENSION_MINUTES });
+    const elapsedMs = clock.getElapsedMs();
+    await sessionWriter.save((current) => extendTimer(current, elapsedMs));
+    await notifications.dismissAlert(getWarningId(session));
   }
 
   function getWakeups(): Wakeup[] {
@@ -104,5 +106,5 @@ export function createLimitsController(
     return isTimerPending ? toTimeouts([getTimerDeadlineElapsedMs(session)]) : [];
   }
 
-  return { enforceLimits, findExceededLimit, saveLimits, extendTimer, getWakeups };
+  return { enforceLimits, findExceededLimit, saveLimits, extendTimer: extendSessionTimer, getWakeups };
 }

@@ -37,7 +37,7 @@ export function createMeterController(
   { sessionWriter, devices }: { sessionWriter: SessionWriter; devices: DevicesController },
 ): MeterController {
   const { clock, notifications } = services;
-  let failure: { sessionId: string; startElapsedMs: number; isAlerted: boolean } | null = null;
+  let meteringFailure: { sessionId: string; startElapsedMs: number; isAlerted: boolean } | null = null;
 
   function readCounters(): Promise<Record<string, number>> {
     return services.hotspot.getDataCounters().catch((error) => {
@@ -67,9 +67,11 @@ export function createMeterController(
   }
 
   function getNextPollElapsedMs(session: Session): number {
-    const isUrgent = session.stopReason === null && !hasNoClient();
+    const canExceedLimit = session.stopReason === null && !hasNoClient();
     const remainingBytes = getRemainingBytes(session.limits, getReadings(session));
-    return session.meteredElapsedMs + (isUrgent ? getPollIntervalMs(remainingBytes) : MAX_POLL_INTERVAL_MS);
+    return (
+      session.meteredElapsedMs + (canExceedLimit ? getPollIntervalMs(remainingBytes) : MAX_POLL_INTERVAL_MS)
+    );
   }
 
   function getMeteredSession(): Session | null {
@@ -81,18 +83,21 @@ export function createMeterController(
     const isExpectingReading =
       hasByteLimit(session.limits) && stores.system.getState().upstream === 'cellular';
     if (!isExpectingReading || Object.values(counters).some(isValidReading)) return clearFailure();
-    if (failure?.sessionId !== session.id) {
-      failure = { sessionId: session.id, startElapsedMs: clock.getElapsedMs(), isAlerted: false };
+    if (meteringFailure?.sessionId !== session.id) {
+      meteringFailure = { sessionId: session.id, startElapsedMs: clock.getElapsedMs(), isAlerted: false };
     }
-    if (failure.isAlerted || clock.getElapsedMs() - failure.startElapsedMs < METERING_FAILURE_TIMEOUT_MS)
+    if (
+      meteringFailure.isAlerted ||
+      clock.getElapsedMs() - meteringFailure.startElapsedMs < METERING_FAILURE_TIMEOUT_MS
+    )
       return;
     await notifications.postAlert(METERING_FAILED_ALERT);
-    failure.isAlerted = true;
+    meteringFailure.isAlerted = true;
   }
 
   async function clearFailure(): Promise<void> {
-    if (failure?.isAlerted) await notifications.dismissAlert(METERING_FAILED_ALERT_ID);
-    failure = null;
+    if (meteringFailure?.isAlerted) await notifications.dismissAlert(METERING_FAILED_ALERT_ID);
+    meteringFailure = null;
   }
 
   async function pollIfDue(): Promise<void> {

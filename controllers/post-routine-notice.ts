@@ -2,10 +2,10 @@ import type { NotificationContent } from '@/modules/hotspot-service/types';
 
 import type { Context } from './context';
 
-/** Posts `notice` unless the owner has muted routine notices. */
+/** Posts `notice` unless the owner has muted routine notices. Resolves to false when posting failed. */
 export async function postRoutineNotice(
-  { services, stores }: Context,
+  { stores, postNotice }: Context,
   notice: NotificationContent,
-): Promise<void> {
-  if (stores.settings.getValue().areNoticesEnabled) await services.notifications.postNotice(notice);
+): Promise<boolean> {
+  return !stores.settings.getValue().areNoticesEnabled || postNotice(notice);
 }

@@ -2,6 +2,7 @@ import { RECORD_NAMES } from '@/store/create-stores';
 
 import type { Context } from './context';
 import type { Controllers } from './create-controllers';
+import { AUTOMATION_UNREADABLE_ALERT } from './text/notifications';
 
 /** A wakeup that is still overdue after settling, because its step failed, must not spin in a busy loop. */
 const OVERDUE_RETRY_MS = 250;
@@ -18,8 +19,9 @@ export type Reconciler = {
 };
 
 export function createReconciler({ services, stores }: Context, controllers: Controllers): Reconciler {
-  const { system, session, sessionWriter, history, config, devices, meter, limits, warnings } = controllers;
-  const { watch, bluetoothTrigger, tethering, surfaces, diagnostics } = controllers;
+  const { system, session, sessionSync, sessionWriter, history, config, devices, meter, limits, warnings } =
+    controllers;
+  const { watch, toggle, schedules, bluetoothTrigger, tethering, surfaces, diagnostics } = controllers;
 
   /** One failing system call must not keep a later step from enforcing a limit. */
   async function runSteps(steps: Steps): Promise<void> {
@@ -32,13 +34,18 @@ export function createReconciler({ services, stores }: Context, controllers: Con
     }
   }
 
-  async function followSystem(): Promise<void> {
-    await system.readState();
-    await session.followSystem();
-  }
-
   async function loadRecords(): Promise<void> {
     await Promise.all(RECORD_NAMES.map((name) => stores[name].load()));
+  }
+
+  /** In the foreground, a toast says so. */
+  function reportUnreadableAutomation(): Promise<void> {
+    const isUnreadable = [stores.schedules, stores.settings].some(
+      (store) => store.getState().loadStatus === 'unreadable',
+    );
+    return isUnreadable && !stores.system.getState().isForeground
+      ? services.notifications.postAlert(AUTOMATION_UNREADABLE_ALERT)
+      : services.notifications.dismissAlert(AUTOMATION_UNREADABLE_ALERT.id);
   }
 
   function advanceStartupPhase(from: 'loading' | 'checking', to: 'checking' | 'ready'): void {
@@ -49,24 +56,25 @@ export function createReconciler({ services, stores }: Context, controllers: Con
     surfaces.invalidate();
     await runSteps({
       loadRecords,
+      reportUnreadableAutomation,
       readPermissions: system.readPermissions,
       readBattery: system.readBattery,
       readWidgetCount: system.readWidgetCount,
       // Screens appear before the capabilities are known, which can take 5 s on a cold start.
-      showScreens: () => advanceStartupPhase('loading', 'checking'),
+      markChecking: () => advanceStartupPhase('loading', 'checking'),
       readCapabilities: system.readCapabilities,
       finalizeSession: history.finalizeSession,
-      followSystem,
+      syncSession: sessionSync.syncSession,
       // A first start writes its configuration while it is starting.
       adoptSystemConfig: () => stores.session.getValue()?.state !== 'starting' && config.adoptSystemConfig(),
       readBlockedClients: devices.readBlockedClients,
-      showState: () => advanceStartupPhase('checking', 'ready'),
+      markReady: () => advanceStartupPhase('checking', 'ready'),
     });
   }
 
   async function refresh(): Promise<void> {
     await reconcile();
-    await controllers.schedules.runDueSchedules();
+    await schedules.runDueSchedules();
   }
 
   /** Writes staged changes and retries failed writes. The session has its own write policy. */
@@ -88,14 +96,15 @@ export function createReconciler({ services, stores }: Context, controllers: Con
 
   async function settle(): Promise<void> {
     await runSteps({
-      followSystem,
+      syncSession: sessionSync.syncSession,
       refreshClients: devices.refreshClientsIfDue,
       pollCounters: meter.pollIfDue,
       enforceLimits: limits.enforceLimits,
       stopAfterDisconnect: bluetoothTrigger.stopIfDue,
+      runOverdueSchedules: () => schedules.isAlarmOverdue() && refresh(),
+      runDeferredRequest: toggle.runDeferredRequest,
       postWarnings: warnings.postDueWarnings,
-      followTethers: tethering.followSystem,
-      expireWatch: watch.expireWatch,
+      syncTethers: tethering.syncRequests,
       publishDeadlineAlarm: surfaces.publishDeadlineAlarm,
       publishWidget: surfaces.publishWidget,
       publishBluetoothTrigger: surfaces.publishBluetoothTrigger,

@@ -14,7 +14,7 @@ import { formatDayAndTime } from '@/utils/format';
 import type { Context } from './context';
 import { postRoutineNotice } from './post-routine-notice';
 import { selectOpenSession } from './selectors';
-import { createMissedRunsNotice, SCHEDULES_UNREADABLE_ALERT } from './text/notifications';
+import { createMissedRunsNotice } from './text/notifications';
 import type { ToggleController } from './toggle-controller';
 
 export type ScheduleSaveResult = 'saved' | 'tooMany' | 'storageFailed' | ScheduleError;
@@ -22,6 +22,8 @@ export type ScheduleSaveResult = 'saved' | 'tooMany' | 'storageFailed' | Schedul
 export type SchedulesController = {
   /** Runs the due minute, reports missed runs and sets the next alarm. */
   runDueSchedules(): Promise<void>;
+  /** An alarm is late when exact alarms are denied, or when Doze defers it. */
+  isAlarmOverdue(): boolean;
   /** Adds or replaces the schedule with `id`, and enables it. */
   saveSchedule(id: string, draft: ScheduleDraft): Promise<ScheduleSaveResult>;
   setScheduleEnabled(id: string, enabled: boolean): Promise<ScheduleSaveResult>;
@@ -33,6 +35,7 @@ export type SchedulesController = {
 export function createSchedulesController(context: Context, toggle: ToggleController): SchedulesController {
   const { services, stores } = context;
   const { clock } = services;
+  let alarmTime: Date | undefined;
 
   /** The alarm of an unreadable list is left as it is; the next reconciliation reads the list again. */
   function isListUnreadable(): boolean {
@@ -43,33 +46,28 @@ export function createSchedulesController(context: Context, toggle: ToggleContro
     const { dueAction, missedRuns } = resolveSchedules(schedules, now);
     // An edit can precede a late alarm. The alarm that replaces it must not skip the overdue run.
     const isOverdue = dueAction !== null || missedRuns.length > 0;
-    const alarmTime = isOverdue ? now : findNextRun(schedules, now)?.runTime;
+    alarmTime = isOverdue ? now : findNextRun(schedules, now)?.runTime;
     return services.background.setScheduleAlarm(alarmTime?.getTime() ?? null);
   }
 
-  async function reportMissedRuns(missedRuns: ScheduleRun[], now: Date): Promise<void> {
+  function reportMissedRuns(missedRuns: ScheduleRun[], now: Date): void {
     const latestRun = missedRuns.at(-1);
     if (!latestRun) return;
     const isStillOn =
       selectOpenSession(stores)?.state === 'on' && missedRuns.some((run) => run.action === 'off');
     const runTimeText = formatDayAndTime(latestRun.runTime, now, clock.uses24HourClock());
     const notice = createMissedRunsNotice(latestRun, missedRuns.length, runTimeText, isStillOn);
-    await (isStillOn ? services.notifications.postNotice(notice) : postRoutineNotice(context, notice));
+    void (isStillOn ? context.postNotice(notice) : postRoutineNotice(context, notice));
   }
 
   async function runDueSchedules(): Promise<void> {
-    if (isListUnreadable()) {
-      // In the foreground, the toast and the Schedules tab say so.
-      if (!stores.system.getState().isForeground)
-        await services.notifications.postAlert(SCHEDULES_UNREADABLE_ALERT);
-      return;
-    }
+    if (isListUnreadable()) return;
     const now = clock.getTime();
     const { schedules, dueAction, missedRuns } = resolveSchedules(stores.schedules.getValue(), now);
     await setAlarm(schedules, now);
     if (dueAction === 'on') await toggle.turnOn('schedule');
     if (dueAction === 'off') await toggle.turnOff('schedule');
-    await reportMissedRuns(missedRuns, now);
+    reportMissedRuns(missedRuns, now);
     // Written last: after a process kill, repeating a run is harmless and losing one is not.
     await stores.schedules.update(() => schedules);
   }
@@ -121,6 +119,7 @@ export function createSchedulesController(context: Context, toggle: ToggleContro
 
   return {
     runDueSchedules,
+    isAlarmOverdue: () => alarmTime !== undefined && alarmTime <= clock.getTime(),
     saveSchedule,
     setScheduleEnabled,
     deleteSchedule: (id) =>

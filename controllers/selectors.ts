@@ -4,7 +4,7 @@ import { isSessionOpen, type Session } from '@/domain/session';
 import { findStartBlocker, type StartBlocker, type StartConditions } from '@/domain/start-blocker';
 import type { Capabilities } from '@/domain/system';
 import { getBytesByDay, sumBytes } from '@/domain/usage-history';
-import type { Stores } from '@/store/create-stores';
+import type { RecordName, Stores } from '@/store/create-stores';
 
 export function selectCapabilities(stores: Stores): Capabilities {
   return stores.status.getValue().capabilities;
@@ -37,11 +37,15 @@ export function selectClientCount(stores: Stores): number | null {
   return status === 'available' ? clients.length : null;
 }
 
+export function selectIsRecordDamaged(stores: Stores, name: RecordName): boolean {
+  const { loadStatus } = stores[name].getState();
+  return loadStatus === 'corrupt' || loadStatus === 'unreadable';
+}
+
+/** A plan limit also needs the usage that counts against it. */
 export function selectAreLimitsReadable(stores: Stores): boolean {
-  const { value: limits, loadStatus } = stores.limits.getState();
-  const isPlanUsageUnreadable =
-    limits.planEnabled && stores.dailyUsage.getState().loadStatus === 'unreadable';
-  return loadStatus !== 'corrupt' && loadStatus !== 'unreadable' && !isPlanUsageUnreadable;
+  if (selectIsRecordDamaged(stores, 'limits')) return false;
+  return !stores.limits.getValue().planEnabled || !selectIsRecordDamaged(stores, 'dailyUsage');
 }
 
 function selectStartConditions(stores: Stores, now: Date): StartConditions {

@@ -33,7 +33,11 @@ export function createSessionWriter({ services, stores }: Context): SessionWrite
   return {
     stage,
     replace(session) {
-      stores.session.stage(() => session);
+      // When an unreadable record is read at last, its open session continues instead of the one adopted meanwhile.
+      stores.session.stage((stored) => {
+        const isSameRun = isSessionOpen(stored) && stored.bootCount === session.bootCount;
+        return isSameRun && session.trigger === 'external' ? stored : session;
+      });
       return writeSession();
     },
     save(change) {

@@ -34,7 +34,7 @@ export type SurfacesController = {
   publishForegroundService(): Promise<boolean>;
   publishDeadlineAlarm(): Promise<void>;
   publishWidget(): Promise<boolean>;
-  publishBluetoothTrigger(): Promise<boolean>;
+  publishBluetoothTrigger(): Promise<void>;
   /** Android may have dropped or changed its copies, so the next publication sends everything. */
   invalidate(): void;
 };
@@ -45,7 +45,7 @@ export function createSurfacesController(
 ): SurfacesController {
   const { background, clock, notifications } = services;
   const publishedValues = new Map<string, unknown>();
-  let sample: { sessionId: string; elapsedMs: number; readings: LimitReadings } | null = null;
+  let readingsSample: { sessionId: string; elapsedMs: number; readings: LimitReadings } | null = null;
   let isServiceRefusalAlerted = false;
 
   /** A `send` that resolves to false is repeated by the next publication. */
@@ -62,10 +62,13 @@ export function createSurfacesController(
 
   function sampleReadings(session: Session): LimitReadings {
     const elapsedMs = clock.getElapsedMs();
-    if (sample?.sessionId !== session.id || elapsedMs - sample.elapsedMs >= MIN_READINGS_AGE_MS) {
-      sample = { sessionId: session.id, elapsedMs, readings: meter.getReadings(session) };
+    if (
+      readingsSample?.sessionId !== session.id ||
+      elapsedMs - readingsSample.elapsedMs >= MIN_READINGS_AGE_MS
+    ) {
+      readingsSample = { sessionId: session.id, elapsedMs, readings: meter.getReadings(session) };
     }
-    return sample.readings;
+    return readingsSample.readings;
   }
 
   function createSessionView(session: Session): SessionView {
@@ -130,14 +133,18 @@ export function createSurfacesController(
     return createOffWidgetState(view, networkName);
   }
 
+  async function publishBluetoothTrigger(): Promise<void> {
+    // The default settings would disable the receiver.
+    if (stores.settings.getState().loadStatus === 'unreadable') return;
+    const addresses = getBluetoothTriggerAddresses(stores.settings.getValue());
+    await publish('bluetooth', addresses, (value) => background.setBluetoothTriggerAddresses(value));
+  }
+
   return {
     publishForegroundService: () => publish('service', getOngoingNotification(), setForegroundService),
     publishDeadlineAlarm,
     publishWidget: () => publish('widget', getWidgetState(), (state) => background.setWidgetState(state)),
-    publishBluetoothTrigger: () =>
-      publish('bluetooth', getBluetoothTriggerAddresses(stores.settings.getValue()), (addresses) =>
-        background.setBluetoothTriggerAddresses(addresses),
-      ),
+    publishBluetoothTrigger,
     invalidate: () => publishedValues.clear(),
   };
 }

@@ -7,16 +7,14 @@ import type { Context } from './context';
 import { selectCapabilities, selectOpenSession } from './selectors';
 import { CONTROL_LOST_ALERT, CONTROL_LOST_ALERT_ID } from './text/notifications';
 
-/** Copies the phone's readings into the stores. */
+/** Copies the phone's readings into the stores. The readings that a stop depends on never reject. */
 export type SystemController = {
+  /** A state that cannot be read counts as `changing`: neither on nor off. */
   readState(): Promise<void>;
   readBattery(): Promise<void>;
   readPermissions(): Promise<void>;
   readWidgetCount(): Promise<void>;
-  /**
-   * Alerts at once when lost control leaves a limit or a trigger unenforceable.
-   * It never rejects, so that a stop goes ahead on the previous reading.
-   */
+  /** Alerts at once when lost control leaves a limit or a trigger unenforceable. */
   readCapabilities(): Promise<void>;
 };
 
@@ -42,9 +40,22 @@ export function createSystemController({ services, stores, logError }: Context):
     else if (previous.canToggleHotspot && needsControl()) await notifications.postAlert(CONTROL_LOST_ALERT);
   }
 
+  async function readState(): Promise<void> {
+    try {
+      setChangedFields(stores.system, await hotspot.getState());
+    } catch (error) {
+      logError('readState', error);
+      setChangedFields(stores.system, { wifiState: 'changing' });
+    }
+  }
+
+  async function readBattery(): Promise<void> {
+    setChangedFields(stores.system, { battery: await hotspot.getBattery() });
+  }
+
   return {
-    readState: async () => setChangedFields(stores.system, await hotspot.getState()),
-    readBattery: async () => setChangedFields(stores.system, { battery: await hotspot.getBattery() }),
+    readState,
+    readBattery: () => readBattery().catch((error) => logError('readBattery', error)),
     readPermissions: async () =>
       setChangedFields(stores.system, { permissions: await services.permissions.getPermissions() }),
     readWidgetCount: async () =>

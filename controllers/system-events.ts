@@ -5,8 +5,9 @@ import type { Controllers } from './create-controllers';
 import type { Reconciler } from './reconciler';
 import { selectOpenSession } from './selectors';
 
-/** Routes an event that can start the process. The caller has reconciled, and settles afterwards. */
-export async function routeHeadlessEvent(
+const DOUBLE_TAP_INTERVAL_MS = 1000;
+
+async function routeHeadlessEvent(
   event: HeadlessEvent,
   { stores }: Context,
   controllers: Controllers,
@@ -33,6 +34,34 @@ export async function routeHeadlessEvent(
     case 'reconcileRequested':
       return;
   }
+}
+
+/** Returns the function that queues an event that can start the process. */
+export function createHeadlessDispatcher(
+  context: Context,
+  controllers: Controllers,
+  { reconcile }: Reconciler,
+): (event: HeadlessEvent) => void {
+  const { clock } = context.services;
+  let nextTapElapsedMs = 0;
+
+  async function dispatchEvent(event: HeadlessEvent): Promise<void> {
+    await context.dispatch(event.type, async () => {
+      await reconcile();
+      await routeHeadlessEvent(event, context, controllers);
+      await controllers.schedules.runDueSchedules();
+    });
+  }
+
+  /** A fast stop would let the second tap of a double tap start the hotspot again, so that tap only redraws. */
+  async function dispatchTap(event: HeadlessEvent): Promise<void> {
+    if (clock.getElapsedMs() < nextTapElapsedMs) return dispatchEvent({ type: 'reconcileRequested' });
+    nextTapElapsedMs = Infinity;
+    await dispatchEvent(event);
+    nextTapElapsedMs = clock.getElapsedMs() + DOUBLE_TAP_INTERVAL_MS;
+  }
+
+  return (event) => void (event.type === 'toggleRequested' ? dispatchTap(event) : dispatchEvent(event));
 }
 
 /** Queues the events of a running process. Settling reads the new state, so some handlers are empty. */

@@ -9,7 +9,7 @@ import { selectCapabilities } from './selectors';
 /** Bluetooth, USB and Ethernet tethering. A request stays pending until the system state matches it. */
 export type TetheringController = {
   setTether(kind: TetherKind, on: boolean): void;
-  followSystem(): void;
+  syncRequests(): void;
   getWakeups(): Wakeup[];
 };
 
@@ -36,7 +36,7 @@ export function createTetheringController({ services, stores, dispatch }: Contex
     void sendRequest(kind, request);
   }
 
-  function followSystem(): void {
+  function syncRequests(): void {
     for (const { kind, active } of stores.system.getState().tethers) {
       const request = stores.tetherRequests.getState()[kind];
       if (request === null) continue;
@@ -54,5 +54,5 @@ export function createTetheringController({ services, stores, dispatch }: Contex
     );
   }
 
-  return { setTether, followSystem, getWakeups };
+  return { setTether, syncRequests, getWakeups };
 }

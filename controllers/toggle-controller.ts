@@ -1,3 +1,4 @@
+import { MAX_LATENESS_MS } from '@/domain/schedule';
 import type { StartTrigger, StopReason } from '@/domain/session';
 import type { StartBlocker } from '@/domain/start-blocker';
 
@@ -21,10 +22,15 @@ export type ToggleController = {
   toggle(trigger: 'app' | 'widget'): Promise<void>;
   turnOn(trigger: StartTrigger): Promise<void>;
   turnOff(reason: StopReason): Promise<void>;
+  /** Carries out a start that arrived during Stopping, or a stop that arrived without control, once it can. */
+  runDeferredRequest(): Promise<void>;
   /** Opens Android's hotspot page and watches for the owner's change. */
   openSystemPage(): Promise<void>;
   dismissRefusal(): void;
 };
+
+/** A request is dropped once it is later than a schedule may be. */
+type DeferredRequest = ({ trigger: StartTrigger } | { reason: StopReason }) & { endElapsedMs: number };
 
 type Dependencies = {
   session: SessionController;
@@ -33,11 +39,12 @@ type Dependencies = {
 };
 
 export function createToggleController(
-  { services, stores }: Context,
+  { services, stores, postNotice }: Context,
   dependencies: Dependencies,
 ): ToggleController {
   const { clock, notifications } = services;
   const { session, watch } = dependencies;
+  let deferredRequest: DeferredRequest | null = null;
 
   async function openSystemPage(): Promise<void> {
     await watch.beginWatch('systemPage');
@@ -50,20 +57,21 @@ export function createToggleController(
     const lastRefusal = { blocker, trigger, at: clock.getTime().toISOString() };
     await stores.status.update((status) => ({ ...status, lastRefusal }));
     const { isNearbyDevicesLocation } = stores.system.getState().permissions;
-    await notifications.postNotice(
-      createRefusalNotice(trigger, describeStartBlocker(blocker, isNearbyDevicesLocation)),
-    );
+    void postNotice(createRefusalNotice(trigger, describeStartBlocker(blocker, isNearbyDevicesLocation)));
   }
 
   async function turnOn(trigger: StartTrigger): Promise<void> {
-    if (selectOpenSession(stores)) return;
+    const openSession = selectOpenSession(stores);
+    const isStopping = openSession?.state === 'stopping' && !openSession.isRestarting;
+    deferredRequest = isStopping ? { trigger, endElapsedMs: clock.getElapsedMs() + MAX_LATENESS_MS } : null;
+    if (openSession) return;
     const isFromHome = trigger === 'app';
     const blocker = (isFromHome ? selectStartBlocker : selectUnattendedStartBlocker)(stores, clock.getTime());
     if (blocker) {
       // Home derives the blocker from the same stores, and shows it beside the toggle.
       if (!isFromHome) await refuseStart(blocker, trigger);
     } else if (selectCapabilities(stores).canToggleHotspot) {
-      await session.start(trigger);
+      await session.startSession(trigger);
     } else if (isFromHome) {
       await openSystemPage();
     } else {
@@ -72,14 +80,16 @@ export function createToggleController(
   }
 
   async function turnOff(reason: StopReason): Promise<void> {
+    deferredRequest = null;
     const openSession = selectOpenSession(stores);
     if (!openSession) return;
     const isStopping = openSession.state === 'stopping' && !openSession.isRestarting;
     if (selectCapabilities(stores).canToggleHotspot) {
-      if (!isStopping) await session.stop(openSession.stopReason ?? reason);
+      if (!isStopping) await session.stopSession(openSession.stopReason ?? reason);
     } else if (reason === 'user' && stores.system.getState().isForeground) {
       await openSystemPage();
     } else {
+      deferredRequest = { reason, endElapsedMs: clock.getElapsedMs() + MAX_LATENESS_MS };
       // Android does not let a background process open a page, so the alert's tap does.
       await notifications.postAlert(createStillOnAlert(openSession, reason));
     }
@@ -90,12 +100,22 @@ export function createToggleController(
     if (!openSession) return turnOn(trigger);
     if (openSession.state === 'starting' || openSession.state === 'stopping') return;
     const canRetryRestart = openSession.isRestarting && selectCapabilities(stores).canToggleHotspot;
-    return canRetryRestart ? session.stop(null) : turnOff('user');
+    return canRetryRestart ? session.stopSession(null) : turnOff('user');
+  }
+
+  async function runDeferredRequest(): Promise<void> {
+    if (deferredRequest === null) return;
+    const openSession = selectOpenSession(stores);
+    if (clock.getElapsedMs() > deferredRequest.endElapsedMs) deferredRequest = null;
+    else if ('trigger' in deferredRequest) {
+      if (openSession?.state !== 'stopping') await turnOn(deferredRequest.trigger);
+    } else if (!openSession || selectCapabilities(stores).canToggleHotspot)
+      await turnOff(deferredRequest.reason);
   }
 
   function dismissRefusal(): void {
     stores.status.stage((status) => ({ ...status, lastRefusal: null }));
   }
 
-  return { toggle, turnOn, turnOff, openSystemPage, dismissRefusal };
+  return { toggle, turnOn, turnOff, runDeferredRequest, openSystemPage, dismissRefusal };
 }

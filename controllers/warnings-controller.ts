@@ -44,14 +44,9 @@ export function createWarningsController(
     return session?.state === 'on' && session.stopReason === null ? session : null;
   }
 
-  /** Not awaited: posting waits on Android's broadcast queue, which would delay the polls nearest the limit. */
-  function postWarning(notice: NotificationContent): void {
-    postRoutineNotice(context, notice).catch((error) => context.logError('postWarning', error));
-  }
-
   function postSessionWarning(session: Session, key: string, notice: NotificationContent): void {
     if (session.postedWarningKeys.includes(key)) return;
-    postWarning(notice);
+    void postRoutineNotice(context, notice);
     sessionWriter.stage((current) => ({
       ...current,
       postedWarningKeys: [...current.postedWarningKeys, key],
@@ -62,7 +57,7 @@ export function createWarningsController(
     const cycle = getBillingCycle(limits.planCycle, services.clock.getTime());
     const planWarningKey = `${toLocalDate(cycle.start)}:${limits.planGb}`;
     if (stores.status.getValue().planWarningKey === planWarningKey) return;
-    postWarning(notice);
+    void postRoutineNotice(context, notice);
     stores.status.stage((status) => ({ ...status, planWarningKey }));
   }
 

@@ -7,8 +7,8 @@ import { capabilitiesSchema, MINIMUM_CAPABILITIES } from './system';
 const problemSchema = z.enum(['readFailed', 'writeFailed', 'unexpectedError']);
 
 const watchSchema = z.object({
-  /** The owner is on Android's hotspot page, or a start that the app gave up on may still be confirmed. */
-  reason: z.enum(['systemPage', 'lateStart']),
+  /** The owner is on Android's hotspot page; an abandoned start may still be confirmed; a stop may be half of a restart. */
+  reason: z.enum(['systemPage', 'lateStart', 'externalStop']),
   bootCount: z.number(),
   endElapsedMs: z.number(),
 });
@@ -21,7 +21,7 @@ export const appStatusSchema = z.object({
   lastRefusal: z
     .object({ blocker: z.enum(START_BLOCKERS), trigger: startTriggerSchema, at: z.string().datetime() })
     .nullable(),
-  watch: watchSchema.nullable(),
+  watch: watchSchema.nullable().default(null),
   /** Shown as toasts on the next foreground. */
   pendingProblems: z.array(problemSchema),
   /** The cycle and amount for which the 80% warning was posted. */

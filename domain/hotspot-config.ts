@@ -24,7 +24,7 @@ export type SsidError = 'ssidBlank' | 'ssidTooLong' | 'ssidInvalidCharacter';
 export type PasswordError = 'passwordRequired' | 'passwordTooShort' | 'passwordTooLong' | 'passwordNotAscii';
 export type HotspotConfigErrors = { ssid?: SsidError; password?: PasswordError };
 
-export function getUtf8ByteCount(text: string): number {
+function getUtf8ByteCount(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 

@@ -8,7 +8,7 @@ import { localDateSchema, parseLocalDate, toLocalDate } from './local-date';
 import { MS_PER_MINUTE } from './units';
 
 export const MAX_SCHEDULE_COUNT = 100;
-const MAX_LATENESS_MS = 5 * MS_PER_MINUTE;
+export const MAX_LATENESS_MS = 5 * MS_PER_MINUTE;
 const MAX_GAP_MINUTES = 120;
 /** Bounds the work after a clock jump of years. */
 const MAX_LOOKBACK_DAY_COUNT = 366;

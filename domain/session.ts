@@ -10,7 +10,7 @@ export const ALERT_INTERVAL_MS = MS_PER_MINUTE;
 export const TIMER_EXTENSION_MINUTES = 15;
 
 export const startTriggerSchema = z.enum(['app', 'widget', 'schedule', 'bluetooth', 'external']);
-const stopReasonSchema = z.enum(['user', ...LIMIT_KINDS, 'schedule', 'bluetooth']);
+export const stopReasonSchema = z.enum(['user', ...LIMIT_KINDS, 'schedule', 'bluetooth']);
 export const endReasonSchema = z.enum([...stopReasonSchema.options, 'system', 'error']);
 
 /** Fields that end in `ElapsedMs` are monotonic times, valid only within the boot `bootCount`. */
@@ -95,8 +95,9 @@ export function isSessionOpen(session: Session | null): session is Session {
   return session !== null && session.endedAt === null;
 }
 
-/** Starts the session's clock and takes its counter baselines. */
+/** Starts the session's clock and takes its counter baselines, unless that has been done. */
 export function beginMetering(session: Session, counters: Record<string, number>, now: Instant): Session {
+  if (session.startedElapsedMs !== null) return session;
   const usage = recordCounters(createDataUsage(), counters);
   const startBytes = Object.values(usage.baselines).reduce((sum, bytes) => sum + bytes, 0);
   return {
@@ -153,6 +154,13 @@ export function getTimerDeadlineElapsedMs(session: Session): number | null {
 
 export function canExtendTimer(session: Session): boolean {
   return session.state === 'on' && session.limits.timerEnabled;
+}
+
+/** Adds 15 minutes to the deadline, or to the current time when the deadline has passed. */
+export function extendTimer(session: Session, elapsedMs: number): Session {
+  const overdueMs = Math.max(0, elapsedMs - (getTimerDeadlineElapsedMs(session) ?? elapsedMs));
+  const addedMinutes = Math.floor(overdueMs / MS_PER_MINUTE) + TIMER_EXTENSION_MINUTES;
+  return { ...session, extensionMinutes: session.extensionMinutes + addedMinutes };
 }
 
 /** An extension belongs to the timer that it extended, so a changed timer drops it. */

@@ -10,7 +10,7 @@ export type RecordFormat<Value> = {
 
 export function createObjectFormat<Value>(
   key: string,
-  schema: z.ZodType<Value>,
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>,
   defaultValue: Value,
 ): RecordFormat<Value> {
   return {

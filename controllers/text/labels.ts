@@ -60,6 +60,7 @@ export const SYSTEM_ERROR_MESSAGES: Record<FailureCause, string> = {
   serviceRefused: 'Android didn’t let Spotkeeper run in the background. Check Permissions in Settings.',
 };
 
+export const RESTART_FAILED_MESSAGE = 'It couldn’t restart with your new settings.';
 export const STILL_ON_MESSAGE = 'The hotspot is still on';
 
 export function describeStartBlocker(blocker: StartBlocker, isNearbyDevicesLocation: boolean): string {

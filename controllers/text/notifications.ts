@@ -5,7 +5,7 @@ import type { TetherKind } from '@/domain/system';
 import type { Alert, NotificationContent } from '@/modules/hotspot-service/types';
 import { formatBytes, formatList, formatMinutes } from '@/utils/format';
 
-import { STILL_ON_MESSAGE, TETHER_LABELS } from './labels';
+import { RESTART_FAILED_MESSAGE, STILL_ON_MESSAGE, TETHER_LABELS } from './labels';
 
 export const MANUAL_START_ALERT_ID = 'manual-start';
 export const CONTROL_LOST_ALERT_ID = 'control-lost';
@@ -25,6 +25,25 @@ const TRIGGER_SOURCES: Record<StartTrigger, string> = {
 /** Ids derive from the session, so that a repeat after a process restart replaces the first. */
 export function getStillOnAlertId(session: Session): string {
   return `still-on-${session.id}`;
+}
+
+export function getEndNoticeId(session: Session): string {
+  return `end-${session.id}`;
+}
+
+export function getWarningId(session: Session): string {
+  return `warning-${session.id}`;
+}
+
+/** The notifications that are true only while `session` is open. */
+export function getOpenSessionNotificationIds(session: Session): string[] {
+  return [
+    getStillOnAlertId(session),
+    getWarningId(session),
+    SERVICE_REFUSED_ALERT_ID,
+    METERING_FAILED_ALERT_ID,
+    LIMITS_UNREADABLE_ALERT.id,
+  ];
 }
 
 export function describeEndReason(session: Session, reason: EndReason): string {
@@ -54,7 +73,7 @@ export function createEndNotice(
   const tetherNote =
     isDataStop && tetherNames ? ` ${tetherNames} tethering is still on and can use data.` : '';
   return {
-    id: `end-${session.id}`,
+    id: getEndNoticeId(session),
     title: reason === 'error' ? 'The hotspot didn’t start' : 'Hotspot turned off',
     body: describeEndReason(session, reason) + tetherNote,
   };
@@ -62,8 +81,7 @@ export function createEndNotice(
 
 /** `reason` is null when the stop is part of a restart. */
 export function createStillOnAlert(session: Session, reason: EndReason | null): Alert {
-  const cause =
-    reason === null ? 'It couldn’t restart with your new settings.' : describeEndReason(session, reason);
+  const cause = reason === null ? RESTART_FAILED_MESSAGE : describeEndReason(session, reason);
   return {
     id: getStillOnAlertId(session),
     title: STILL_ON_MESSAGE,
@@ -121,15 +139,15 @@ export const LIMITS_UNREADABLE_ALERT: Alert = {
   tapAction: 'openApp',
 };
 
-export const SCHEDULES_UNREADABLE_ALERT: Alert = {
-  id: 'schedules-unreadable',
-  title: 'Your schedules can’t run',
+export const AUTOMATION_UNREADABLE_ALERT: Alert = {
+  id: 'automation-unreadable',
+  title: 'Your schedules or automation can’t run',
   body: 'They couldn’t be read from the phone’s storage. Tap to try again.',
   tapAction: 'openApp',
 };
 
 function createWarning(session: Session, title: string, body: string): NotificationContent {
-  return { id: `warning-${session.id}`, title, body };
+  return { id: getWarningId(session), title, body };
 }
 
 function describeLimitEffect(canToggleHotspot: boolean): string {

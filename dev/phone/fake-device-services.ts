@@ -5,7 +5,7 @@ import type { RandomService } from '@/services/random-service';
 import type { StorageService } from '@/services/storage-service';
 
 import { addNotification, getPermissions, type PickerRequest, type PostedNotification } from './phone-state';
-import { openPage, type Platform } from './platform';
+import { openPage, waitForVirtualTime, type Platform } from './platform';
 
 /** What outlives a process and is not worth showing in the panel. */
 export type PhoneRecords = {
@@ -73,8 +73,9 @@ export function createFakeDeviceServices(
 ): Omit<Services, 'hotspot' | 'background' | 'speedTest'> {
   const { store, clock, host } = platform;
 
-  function postNotification(notification: PostedNotification): void {
+  async function postNotification(notification: PostedNotification, delayMs = 0): Promise<void> {
     records.notificationLog.push(notification);
+    if (delayMs > 0) await waitForVirtualTime(clock, delayMs);
     store.setState((state) => addNotification(state, notification));
   }
 
@@ -106,8 +107,9 @@ export function createFakeDeviceServices(
       },
     },
     notifications: {
-      postNotice: async (notice) => postNotification({ ...notice, kind: 'notice', tapAction: 'openApp' }),
-      postAlert: async (alert) => postNotification({ ...alert, kind: 'alert' }),
+      postNotice: (notice) =>
+        postNotification({ ...notice, kind: 'notice', tapAction: 'openApp' }, store.getState().noticeDelayMs),
+      postAlert: (alert) => postNotification({ ...alert, kind: 'alert' }),
       dismissAlert: async (id) =>
         store.setState(({ notifications }) => ({
           notifications: notifications.filter((other) => other.id !== id),

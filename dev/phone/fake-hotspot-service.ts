@@ -77,7 +77,10 @@ export function createFakeHotspotService(platform: Platform, accessPoint: Access
     getCapabilities: waitForCapabilities,
     start,
     stop: async () => accessPoint.requestStop(),
-    getState: async () => getSystemState(store.getState()),
+    async getState() {
+      if (store.getState().isStateUnreadable) throw new Error('simulated failure of getState');
+      return getSystemState(store.getState());
+    },
     getClients,
     getDataCounters: async () => counters.read(),
     getBattery: async () => store.getState().battery,

@@ -75,6 +75,8 @@ export type PhoneState = {
   stopDelayMs: number;
   binderDelayMs: number;
   counterLagMs: number;
+  noticeDelayMs: number;
+  isStateUnreadable: boolean;
   areCountersUnavailable: boolean;
   isClientListUnavailable: boolean;
   /** Storage keys that start with one of these prefixes fail; the empty string matches every key. */
@@ -150,6 +152,8 @@ export const DEFAULT_PHONE_STATE: PhoneState = {
   stopDelayMs: 500,
   binderDelayMs: 0,
   counterLagMs: 0,
+  noticeDelayMs: 0,
+  isStateUnreadable: false,
   areCountersUnavailable: false,
   isClientListUnavailable: false,
   unreadableKeys: [],

@@ -120,6 +120,7 @@ const ACTIONS = {
     'deniedPermissions',
     fc.constantFrom([], ['batteryExemption'], ['batteryExemption', 'exactAlarms']),
   ),
+  setNoticeDelay: updatePhone('noticeDelayMs', fc.constantFrom(0, 3 * SECOND_MS)),
   setCountersUnavailable: updatePhone('areCountersUnavailable', fc.boolean()),
   setUnreadableKeys: updatePhone('unreadableKeys', storageKeysArbitrary),
   setUnwritableKeys: updatePhone('unwritableKeys', storageKeysArbitrary),

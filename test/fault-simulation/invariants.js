@@ -126,6 +126,7 @@ async function checkSavedData(model) {
 /** Lets events settle, then adds every breach to `model.violations`. */
 export async function checkInvariants(model) {
   model.killCountdown = null;
+  await model.phone.update({ noticeDelayMs: 0 });
   await checkLimits(model);
   await checkShownState(model);
   checkStopNotices(model);

@@ -139,7 +139,7 @@ describe('a key that could not be read', () => {
 
     await phone.dispatchHeadlessEvent({ type: 'scheduleDue' });
 
-    expect(phone.getState().notifications).toMatchObject([{ id: 'schedules-unreadable' }]);
+    expect(phone.getState().notifications).toMatchObject([{ id: 'automation-unreadable' }]);
   });
 
   test('is not overwritten', async () => {
@@ -219,4 +219,37 @@ describe('while the stored limits are corrupt', () => {
 
     expect(phone.getState().notifications).toMatchObject([{ id: 'limits-unreadable' }]);
   });
+});
+
+test('corrupt daily usage keeps the widget from starting under a plan limit', async () => {
+  const phone = setUpPhone({ limits: { planEnabled: true } });
+  phone.storage.set('daily-usage.v1', '[{"date":"2027-01');
+
+  await phone.dispatchHeadlessEvent({ type: 'toggleRequested' });
+
+  expect(phone.getState().wifiState).toBe('off');
+});
+
+test('daily usage is not cleared while the limits are unreadable', async () => {
+  const dailyUsage = [{ date: '2027-01-05', bytes: 5, lastSessionId: 'earlier' }];
+  const phone = setUpPhone({
+    limits: { planEnabled: true },
+    records: { dailyUsage },
+    state: { unreadableKeys: ['limits'] },
+  });
+  await phone.openApp();
+
+  await runCommand(phone, 'clearHistory', ['dailyUsage']);
+
+  expect(JSON.parse(phone.storage.get('daily-usage.v1'))).toEqual(dailyUsage);
+});
+
+test('unreadable settings do not disable the Bluetooth trigger', async () => {
+  const phone = setUpPhone({
+    state: { unreadableKeys: ['settings'], bluetoothTriggerAddresses: ['00:1A:7D:DA:71:13'] },
+  });
+
+  await phone.dispatchHeadlessEvent({ type: 'reconcileRequested' });
+
+  expect(phone.getState().bluetoothTriggerAddresses).toHaveLength(1);
 });
