@@ -11,7 +11,8 @@ export type TabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Limits: undefined;
+  /** `section` is scrolled into view when the screen opens. */
+  Limits: { section?: 'plan' } | undefined;
   ShareWifi: undefined;
   ControlMode: undefined;
   Tethering: undefined;

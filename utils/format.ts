@@ -66,6 +66,11 @@ export function formatList(items: string[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
+/** Replaces the space between a number and its unit with a no-break space. */
+export function preventUnitWrapping(text: string): string {
+  return text.replace(/(\d) (?=(?:MB|GB|GHz|Mbps|ms|min|h|AM|PM|devices?)\b)/g, '$1\u00A0');
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

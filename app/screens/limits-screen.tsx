@@ -1,4 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useRef } from 'react';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { MonitoringCard } from '@/components/automation/monitoring-card';
 import { ControlModeNote } from '@/components/control-mode/control-mode-note';
@@ -16,15 +18,31 @@ import { Text } from '@/components/ui/text';
 import { useLimitsDraft } from '@/hooks/use-limits-draft';
 import { useCapabilities } from '@/hooks/use-stores';
 
+import type { RootStackParamList } from '../routes';
+
 export function LimitsScreen() {
   const navigation = useNavigation();
   const { canToggleHotspot } = useCapabilities();
   const form = useLimitsDraft();
+  const { params } = useRoute<RouteProp<RootStackParamList, 'Limits'>>();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isScrollPending = useRef(params?.section === 'plan');
+
+  function scrollToPlanSection(event: LayoutChangeEvent) {
+    if (!isScrollPending.current) return;
+    isScrollPending.current = false;
+    scrollViewRef.current?.scrollTo({ y: event.nativeEvent.layout.y, animated: false });
+  }
 
   return (
-    <Screen title="Limits" onBack={navigation.goBack} footer={<SaveLimitsFooter form={form} />}>
+    <Screen
+      title="Limits"
+      onBack={navigation.goBack}
+      scrollViewRef={scrollViewRef}
+      footer={<SaveLimitsFooter form={form} />}
+    >
       {canToggleHotspot ? (
-        <Text tone="muted">The hotspot turns off at the first limit it reaches.</Text>
+        <Text tone="muted">Every time you share, the hotspot turns off at the first limit it reaches.</Text>
       ) : (
         <ControlModeNote message="Spotkeeper alerts you when a limit is reached." />
       )}
@@ -33,7 +51,9 @@ export function LimitsScreen() {
       {form.limits.timerEnabled && <PermissionCard name="exactAlarms" />}
       <DataSection form={form} />
       <BatterySection form={form} />
-      <PlanSection form={form} />
+      <View onLayout={scrollToPlanSection}>
+        <PlanSection form={form} />
+      </View>
       <IdleSection form={form} />
       <Text variant="caption" tone="muted">
         While the hotspot is on, all mobile data counts, including this phone’s own traffic and the speed

@@ -7,8 +7,10 @@ import { NotificationSetting } from '@/components/settings/notification-setting'
 import { SettingsSection } from '@/components/settings/settings-section';
 import { ServerSheet } from '@/components/speed/server-sheet';
 import { formatServerUrl } from '@/components/speed/speed-text';
+import { Divider } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useSpeedTestUrl } from '@/hooks/use-speed-test-url';
 
@@ -22,6 +24,11 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <SettingsSection title="Hotspot">
         <HotspotRows />
+        <Divider />
+        <Text variant="caption" tone="muted">
+          To share without opening the app, add Spotkeeper’s widget to your home screen or its tile to Quick
+          Settings.
+        </Text>
       </SettingsSection>
       <SettingsSection title="Notifications">
         <NotificationSetting />

@@ -9,15 +9,16 @@ import { LoadingState } from '@/components/ui/loading-state';
 import { NoticeCard } from '@/components/ui/notice-card';
 import { Screen } from '@/components/ui/screen';
 import { TETHER_KINDS } from '@/domain/system';
+import { useIsPhoneChecked } from '@/hooks/use-is-phone-checked';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useCapabilities, useStores } from '@/hooks/use-stores';
+import { useCapabilities } from '@/hooks/use-stores';
 
 export function TetheringScreen() {
   const navigation = useNavigation();
   const { commands } = useRuntime();
   const { openSettings } = useTetherActions();
   const { canToggleHotspot } = useCapabilities();
-  const isReady = useStores((stores) => stores.system.getState().startupPhase === 'ready');
+  const isPhoneChecked = useIsPhoneChecked();
 
   useFocusEffect(
     useCallback(() => {
@@ -29,12 +30,12 @@ export function TetheringScreen() {
     <Screen
       title="Other ways to share"
       onBack={navigation.goBack}
-      footer={isReady && !canToggleHotspot && <Button {...openSettings} />}
+      footer={isPhoneChecked && !canToggleHotspot && <Button {...openSettings} />}
     >
-      {isReady ? (
+      {isPhoneChecked ? (
         <>
           {!canToggleHotspot && (
-            <ControlModeNote message="Android doesn’t let Spotkeeper switch these. Use the system settings, or see how to get full control." />
+            <ControlModeNote message="Android doesn’t let Spotkeeper switch these. Use its hotspot settings, or see how to get full control." />
           )}
           {TETHER_KINDS.map((kind) => (
             <TetherCard key={kind} kind={kind} />

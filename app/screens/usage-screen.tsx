@@ -24,7 +24,7 @@ export function UsageScreen() {
           message="Turn the hotspot on, and you’ll see its data per day and each session here."
           action={{
             label: hasPlanLimit ? 'Review your plan limit' : 'Set a plan limit',
-            onPress: () => navigation.navigate('Limits'),
+            onPress: () => navigation.navigate('Limits', { section: 'plan' }),
           }}
         />
       )}

@@ -1,4 +1,4 @@
-import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { BottomSheet, SheetContent } from '@/components/ui/bottom-sheet';
 import { Text } from '@/components/ui/text';
 import licenseData from '@/constants/licenses.json';
 
@@ -13,8 +13,10 @@ type LicenseSheetProps = {
 export function LicenseSheet({ visible, library, onClose }: LicenseSheetProps) {
   return (
     <BottomSheet visible={visible} title={library.name} onDismiss={onClose}>
-      {library.copyright ? <Text variant="bodyStrong">{library.copyright}</Text> : null}
-      <Text tone="muted">{licenseData.texts[library.textIndex]}</Text>
+      <SheetContent>
+        {library.copyright ? <Text variant="bodyStrong">{library.copyright}</Text> : null}
+        <Text tone="muted">{licenseData.texts[library.textIndex]}</Text>
+      </SheetContent>
     </BottomSheet>
   );
 }

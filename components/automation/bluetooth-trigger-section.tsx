@@ -59,7 +59,7 @@ export function BluetoothTriggerSection() {
         <Text variant="caption" tone="muted">
           {canToggleHotspot
             ? 'Turns the hotspot on when a chosen device connects, and off a minute after it disconnects. A hotspot that you turned on yourself stays on.'
-            : 'Sends you a notification when a chosen device connects. Tap it to turn the hotspot on in the system settings.'}
+            : 'Sends you a notification when a chosen device connects. Tap it to open Android’s hotspot settings.'}
         </Text>
       </Card>
       {isEnabled && <PairedDevicesNotice pairedDevices={pairedDevices} onRetry={reload} />}

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useStores } from '@/hooks/use-stores';
 
-const TITLE = 'Limits for a hotspot turned on elsewhere';
+const TITLE = 'Always apply limits';
 
 export function MonitoringCard() {
   const { commands } = useRuntime();
@@ -27,7 +27,7 @@ export function MonitoringCard() {
       <Text variant="caption" tone="muted">
         {isEnabled
           ? 'Spotkeeper stays in the background, with a silent notification, and applies your limits wherever you turn the hotspot on.'
-          : 'Android doesn’t wake Spotkeeper when you turn the hotspot on from Quick Settings, so your limits only begin once you open the app. Turn this on to have them begin right away.'}
+          : 'Android doesn’t wake Spotkeeper when you use its own hotspot switch, so your limits only begin once you open the app. Turn this on to have them begin right away.'}
       </Text>
     </Card>
   );

@@ -1,20 +1,13 @@
 import { PermissionCard } from '@/components/permissions/permission-card';
+import { useEnableBluetoothAction } from '@/components/tethering/use-enable-bluetooth-action';
 import { NoticeCard } from '@/components/ui/notice-card';
-import { showToast } from '@/components/ui/toast';
 import type { PairedDevices } from '@/hooks/use-paired-devices';
-import { useRuntime } from '@/hooks/use-runtime';
 
 type PairedDevicesNoticeProps = { pairedDevices: PairedDevices; onRetry: () => void };
 
 /** Says why there is no device to choose. Renders nothing when there is one. */
 export function PairedDevicesNotice({ pairedDevices, onRetry }: PairedDevicesNoticeProps) {
-  const { hotspot } = useRuntime().services;
-
-  function enableBluetooth() {
-    hotspot
-      .requestBluetoothEnable()
-      .catch(() => showToast('Turn Bluetooth on in Quick Settings instead.', { severity: 'error' }));
-  }
+  const enableBluetoothAction = useEnableBluetoothAction();
 
   switch (pairedDevices.status) {
     case 'loading':
@@ -27,7 +20,7 @@ export function PairedDevicesNotice({ pairedDevices, onRetry }: PairedDevicesNot
           severity="warning"
           title="Bluetooth is off"
           message="Turn it on to choose a device and to let it connect."
-          action={{ label: 'Turn on Bluetooth', onPress: enableBluetooth }}
+          action={enableBluetoothAction}
         />
       );
     case 'failed':

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { CheckboxRow } from '@/components/ui/checkbox-row';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import type { BluetoothDevice } from '@/domain/system';
@@ -7,7 +8,7 @@ import type { PairedDevices } from '@/hooks/use-paired-devices';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useStores } from '@/hooks/use-stores';
 
-import { TriggerDeviceRow } from './trigger-device-row';
+const UNPAIRED_NOTE = 'No longer paired. Pair it again or untick it.';
 
 export function includesDevice(devices: BluetoothDevice[], { address }: BluetoothDevice): boolean {
   return devices.some((device) => device.address === address);
@@ -42,14 +43,15 @@ export function TriggerDeviceList({ pairedDevices }: TriggerDeviceListProps) {
   if (devices.length === 0) return null;
 
   return (
-    <View className="border-y border-border py-1">
+    <View className="border-y border-border px-2.5 py-1">
       {devices.map((device) => (
-        <TriggerDeviceRow
+        <CheckboxRow
           key={device.address}
-          name={device.name}
-          isChosen={includesDevice(chosenDevices, device)}
-          isUnpaired={isListAvailable && includesDevice(unlistedDevices, device)}
-          onToggle={() => toggleDevice(device)}
+          title={device.name}
+          checked={includesDevice(chosenDevices, device)}
+          subtitle={isListAvailable && includesDevice(unlistedDevices, device) ? UNPAIRED_NOTE : undefined}
+          subtitleTone="warning"
+          onChange={() => toggleDevice(device)}
         />
       ))}
     </View>

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/tone';
 import { CONTROL_MODE_LABELS } from '@/controllers/text/labels';
 import type { ControlMode } from '@/domain/system';
+import { useHasLargeText } from '@/hooks/use-scaled-window-width';
 
 const MODES: ControlMode[] = ['manual', 'standard', 'privileged'];
 
@@ -37,6 +38,8 @@ type ModeComparisonProps = {
 };
 
 export function ModeComparison({ currentMode }: ModeComparisonProps) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Card>
       <View>
@@ -65,9 +68,9 @@ export function ModeComparison({ currentMode }: ModeComparisonProps) {
             key={feature.name}
             accessible
             aria-label={describeFeature(feature)}
-            className="min-h-11 flex-row items-center border-t border-border py-1.5"
+            className="min-h-11 flex-row flex-wrap content-center items-center justify-end border-t border-border py-1.5"
           >
-            <Text variant="caption" className="flex-1">
+            <Text variant="caption" className={hasLargeText ? 'w-full' : 'flex-1'}>
               {feature.name}
             </Text>
             {MODES.map((mode) => {

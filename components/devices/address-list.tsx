@@ -6,6 +6,8 @@ import { Divider } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
 import { useStores } from '@/hooks/use-stores';
 
+import { UNKNOWN_DEVICE_ICON } from './device-text';
+
 /** The connected devices, where Android reveals only their IP addresses. */
 export function AddressList() {
   const clients = useStores((stores) => stores.clients.getState().clients);
@@ -16,7 +18,7 @@ export function AddressList() {
         {clients.map(({ ip }, index) => (
           <Fragment key={ip ?? index}>
             {index > 0 && <Divider />}
-            <ListRow icon="hardware-chip-outline" title={ip ?? 'Pending'} subtitle="IP address" />
+            <ListRow icon={UNKNOWN_DEVICE_ICON} title={ip ?? 'Pending'} subtitle="IP address" />
           </Fragment>
         ))}
       </Card>

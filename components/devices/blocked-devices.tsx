@@ -3,9 +3,11 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { joinClassNames } from '@/components/ui/class-names';
 import { Divider } from '@/components/ui/divider';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-scaled-window-width';
 import { useStores } from '@/hooks/use-stores';
 
 import { formatMac, identifyDevice, RANDOMIZED_ADDRESS_NOTE } from './device-text';
@@ -41,10 +43,11 @@ type BlockedDeviceRowProps = {
 function BlockedDeviceRow({ mac }: BlockedDeviceRowProps) {
   const device = useDevice(mac);
   const setDeviceBlocked = useDeviceBlocking();
+  const hasLargeText = useHasLargeText();
 
   return (
-    <View className="flex-row items-center gap-3">
-      <View accessible className="flex-1">
+    <View className={joinClassNames('gap-3', !hasLargeText && 'flex-row items-center')}>
+      <View accessible className={joinClassNames(!hasLargeText && 'flex-1')}>
         <Text variant="label" numberOfLines={2}>
           {device?.customName ?? device?.hostname ?? 'Unnamed'}
         </Text>

@@ -1,6 +1,6 @@
 import { useClockFormat } from '@/hooks/use-clock-format';
-import { useCapabilities, useStores } from '@/hooks/use-stores';
 import { useCurrentDay } from '@/hooks/use-current-day';
+import { useCapabilities, useStores } from '@/hooks/use-stores';
 
 import { DeviceCard } from './device-card';
 

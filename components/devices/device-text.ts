@@ -6,7 +6,7 @@ import {
   type ConnectedDevice,
 } from '@/domain/devices';
 
-const GENERIC_ICON: IconName = 'hardware-chip-outline';
+export const UNKNOWN_DEVICE_ICON: IconName = 'wifi-outline';
 
 /** Tablets come first: "Galaxy-Tab" also matches the phone pattern. */
 const ICON_PATTERNS: [RegExp, IconName][] = [
@@ -31,7 +31,7 @@ export function formatMac(mac: string): string {
 /** Android does not report a device's type, so only its name or hostname can suggest one. */
 export function getDeviceIcon(device: ConnectedDevice | undefined): IconName {
   const names = `${device?.customName ?? ''} ${device?.hostname ?? ''}`;
-  return ICON_PATTERNS.find(([pattern]) => pattern.test(names))?.[1] ?? GENERIC_ICON;
+  return ICON_PATTERNS.find(([pattern]) => pattern.test(names))?.[1] ?? UNKNOWN_DEVICE_ICON;
 }
 
 export function describeBlocking(mac: string): string {

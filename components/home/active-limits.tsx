@@ -6,16 +6,15 @@ import { ListRow } from '@/components/ui/list-row';
 import { MetricRow } from '@/components/ui/metric-card';
 import { selectActiveLimits } from '@/controllers/selectors';
 import { getEnabledLimits } from '@/domain/limits';
-import { useStores } from '@/hooks/use-stores';
+import { useCapabilities, useStores } from '@/hooks/use-stores';
 
-import { selectCanToggle } from './home-selectors';
 import { IdleLine, PlanLine } from './limit-lines';
 import { BatteryTile, DataTile, TimerTile } from './limit-tiles';
 
 export function ActiveLimits() {
   const navigation = useNavigation();
   const limits = useStores(selectActiveLimits);
-  const canStop = useStores(selectCanToggle);
+  const canStop = useCapabilities().canToggleHotspot;
 
   function openLimits() {
     navigation.navigate('Limits');
@@ -44,7 +43,9 @@ export function ActiveLimits() {
           {limits.batteryEnabled && <BatteryTile {...viewProps} />}
         </MetricRow>
       )}
-      {limits.planEnabled && <PlanLine {...viewProps} />}
+      {limits.planEnabled && (
+        <PlanLine {...viewProps} onPress={() => navigation.navigate('Limits', { section: 'plan' })} />
+      )}
       {limits.idleEnabled && <IdleLine {...viewProps} />}
     </View>
   );

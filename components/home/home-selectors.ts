@@ -1,4 +1,4 @@
-import { selectCapabilities, selectOpenSession } from '@/controllers/selectors';
+import { selectOpenSession } from '@/controllers/selectors';
 import type { SessionState } from '@/domain/session';
 import type { Stores } from '@/store/create-stores';
 
@@ -10,8 +10,4 @@ export function selectHomeState(stores: Stores): HomeState {
   const state = stores.session.getValue()?.state ?? 'off';
   if (state !== 'error') return state;
   return selectOpenSession(stores) ? 'stopFailed' : 'startFailed';
-}
-
-export function selectCanToggle(stores: Stores): boolean {
-  return selectCapabilities(stores).canToggleHotspot;
 }

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { StatusDot } from '@/components/ui/status-dot';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/tone';
-import { selectIsOnSystemPage, selectOpenSession } from '@/controllers/selectors';
+import { selectCapabilities, selectIsOnSystemPage, selectOpenSession } from '@/controllers/selectors';
 import { describeStartBlocker, STATE_LABELS } from '@/controllers/text/labels';
 import type { StartBlocker } from '@/domain/start-blocker';
 import { useStores } from '@/hooks/use-stores';
 import type { Stores } from '@/store/create-stores';
 
-import { selectCanToggle, selectHomeState, type HomeState } from './home-selectors';
+import { selectHomeState, type HomeState } from './home-selectors';
 import { LastSessionSummary, OpenSessionSummary } from './session-summary';
 import { useStartBlocker } from './use-start-blocker';
 
@@ -28,7 +28,7 @@ function selectPrompt(stores: Stores, blocker: StartBlocker | null): string | nu
   if (blocker)
     return describeStartBlocker(blocker, stores.system.getState().permissions.isNearbyDevicesLocation);
   const state = selectHomeState(stores);
-  const canToggle = selectCanToggle(stores);
+  const canToggle = selectCapabilities(stores).canToggleHotspot;
   const isWatching = !canToggle && selectIsOnSystemPage(stores);
 
   switch (state) {
@@ -41,10 +41,10 @@ function selectPrompt(stores: Stores, blocker: StartBlocker | null): string | nu
         : 'Waiting for Android to confirm';
     case 'on':
     case 'stopFailed':
-      return isWatching ? 'Waiting for you to turn it off in Android’s settings' : null;
+      return isWatching ? 'Waiting for you to turn it off in Android’s hotspot settings' : null;
     case 'off':
     case 'startFailed':
-      if (isWatching) return 'Waiting for you to turn it on in Android’s settings';
+      if (isWatching) return 'Waiting for you to turn it on in Android’s hotspot settings';
       if (!canToggle) return 'Tap to open Android’s hotspot settings';
       return state === 'off' ? 'Tap to start sharing' : 'The hotspot is off';
   }

@@ -2,9 +2,9 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { playToggleHaptic } from '@/components/ui/haptics';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useStores } from '@/hooks/use-stores';
+import { useCapabilities, useStores } from '@/hooks/use-stores';
 
-import { selectCanToggle, selectHomeState } from './home-selectors';
+import { selectHomeState } from './home-selectors';
 import { ToggleFace, type ToggleAppearance } from './toggle-face';
 import { ToggleRing } from './toggle-ring';
 import { useStartBlocker } from './use-start-blocker';
@@ -23,7 +23,7 @@ function getAppearance(isOn: boolean, isUnavailable: boolean): ToggleAppearance 
 export function HotspotToggle() {
   const { commands } = useRuntime();
   const state = useStores(selectHomeState);
-  const canToggle = useStores(selectCanToggle);
+  const canToggle = useCapabilities().canToggleHotspot;
   const isBlocked = useStartBlocker() !== null;
   const { height } = useWindowDimensions();
 

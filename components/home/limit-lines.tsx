@@ -1,10 +1,10 @@
 import { Pressable, View } from 'react-native';
 
+import { LIMIT_ICONS } from '@/components/limits/limit-icons';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/tone';
 import { selectPlanUsedBytes } from '@/controllers/selectors';
-import { getPlanLimitBytes } from '@/domain/limits';
 import { MS_PER_MINUTE } from '@/domain/units';
 import { useNow } from '@/hooks/use-now';
 import { useStores } from '@/hooks/use-stores';
@@ -29,7 +29,7 @@ function LimitLine({ icon, tone, label, value, caption, onPress }: LimitLineProp
       aria-label={`${label} ${value} ${caption}`}
       accessibilityHint={LIMIT_ACCESSIBILITY_HINT}
       onPress={onPress}
-      className="min-h-touch flex-row items-center gap-3 rounded-card bg-card px-3 py-2 active:opacity-70"
+      className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-card bg-card px-3 py-2 active:opacity-70"
     >
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={15} tone={tone} />
@@ -37,7 +37,7 @@ function LimitLine({ icon, tone, label, value, caption, onPress }: LimitLineProp
           {label}
         </Text>
       </View>
-      <Text variant="caption" tone="muted" className="flex-1 text-right">
+      <Text variant="caption" tone="muted" className="shrink">
         <Text variant="bodyStrong" tabular>
           {value}
         </Text>{' '}
@@ -50,11 +50,11 @@ function LimitLine({ icon, tone, label, value, caption, onPress }: LimitLineProp
 export function PlanLine({ limits, canStop, onPress }: LimitViewProps) {
   const { time } = useNow(MS_PER_MINUTE);
   const usedText = useStores((stores) => formatBytes(selectPlanUsedBytes(stores, limits, time)));
-  const limitText = formatBytes(getPlanLimitBytes(limits));
+  const limitText = `${limits.planGb} GB`;
 
   return (
     <LimitLine
-      icon="pie-chart-outline"
+      icon={LIMIT_ICONS.plan}
       tone="upload"
       label="Plan"
       value={usedText}
@@ -67,7 +67,7 @@ export function PlanLine({ limits, canStop, onPress }: LimitViewProps) {
 export function IdleLine({ limits, canStop, onPress }: LimitViewProps) {
   return (
     <LimitLine
-      icon="moon-outline"
+      icon={LIMIT_ICONS.idle}
       tone="primary"
       label="Idle"
       value={formatMinutes(limits.idleMinutes)}

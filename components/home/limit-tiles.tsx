@@ -1,3 +1,4 @@
+import { LIMIT_ICONS } from '@/components/limits/limit-icons';
 import { MetricCard } from '@/components/ui/metric-card';
 import { selectOpenSession } from '@/controllers/selectors';
 import { getUsedBytes } from '@/domain/data-usage';
@@ -19,7 +20,7 @@ export const LIMIT_ACCESSIBILITY_HINT = 'Opens limits';
 
 const TIMER_PROPS = {
   label: 'Timer',
-  icon: 'timer-outline',
+  icon: LIMIT_ICONS.timer,
   tone: 'primary',
   accessibilityHint: LIMIT_ACCESSIBILITY_HINT,
 } as const;
@@ -79,7 +80,7 @@ export function DataTile({ limits, canStop, onPress }: LimitViewProps) {
   return (
     <MetricCard
       label="Data"
-      icon="swap-vertical-outline"
+      icon={LIMIT_ICONS.data}
       tone="download"
       value={formatBytes(usedBytes ?? limitBytes)}
       caption={getCaption()}
@@ -98,7 +99,7 @@ export function BatteryTile({ limits, canStop, onPress }: LimitViewProps) {
   return (
     <MetricCard
       label="Battery"
-      icon={isCharging ? 'battery-charging-outline' : 'battery-half-outline'}
+      icon={isCharging ? 'battery-charging-outline' : LIMIT_ICONS.battery}
       tone={isLow ? 'warning' : 'success'}
       value={percent === null ? 'Unknown' : `${percent}%`}
       caption={isCharging ? `${limitText} if unplugged` : limitText}

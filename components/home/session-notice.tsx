@@ -3,10 +3,10 @@ import { selectOpenSession } from '@/controllers/selectors';
 import { STILL_ON_MESSAGE } from '@/controllers/text/labels';
 import { describeEndReason } from '@/controllers/text/notifications';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useStores } from '@/hooks/use-stores';
+import { useCapabilities, useStores } from '@/hooks/use-stores';
 import type { Stores } from '@/store/create-stores';
 
-import { selectCanToggle, selectHomeState } from './home-selectors';
+import { selectHomeState } from './home-selectors';
 import { useStartBlocker } from './use-start-blocker';
 
 const OPEN_SYSTEM_PAGE_LABEL = 'Open hotspot settings';
@@ -21,7 +21,7 @@ function selectStopCause(stores: Stores): string | null {
 function FailedStartNotice() {
   const { commands } = useRuntime();
   const message = useStores((stores) => stores.session.getValue()?.errorMessage ?? undefined);
-  const canToggle = useStores(selectCanToggle);
+  const canToggle = useCapabilities().canToggleHotspot;
   const isBlocked = useStartBlocker() !== null;
   const retryAction = { label: 'Try again', onPress: commands.toggleHotspot };
   const systemPageAction = { label: OPEN_SYSTEM_PAGE_LABEL, onPress: commands.openSystemPage };
@@ -41,10 +41,10 @@ function FailedStartNotice() {
 
 function StillOnNotice({ cause }: { cause: string }) {
   const { commands } = useRuntime();
-  const canToggle = useStores(selectCanToggle);
+  const canToggle = useCapabilities().canToggleHotspot;
   const nextStep = canToggle
     ? 'Until Android confirms, it can still use data. Spotkeeper keeps trying.'
-    : 'Only you can turn it off, in Android’s settings.';
+    : 'Only you can turn it off, in Android’s hotspot settings.';
 
   return (
     <NoticeCard

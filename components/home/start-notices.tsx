@@ -12,11 +12,12 @@ import { useStartBlocker } from './use-start-blocker';
 type LimitNoticeProps = {
   title: string;
   message: string;
+  section?: 'plan';
 };
 
-function LimitNotice({ title, message }: LimitNoticeProps) {
+function LimitNotice({ title, message, section }: LimitNoticeProps) {
   const navigation = useNavigation();
-  const action = { label: 'Open limits', onPress: () => navigation.navigate('Limits') };
+  const action = { label: 'Open limits', onPress: () => navigation.navigate('Limits', { section }) };
   return <NoticeCard severity="warning" title={title} message={message} action={action} />;
 }
 
@@ -42,12 +43,13 @@ export function StartNotices() {
         <LimitNotice
           title="Plan limit reached"
           message="Raise the limit, or wait for your next billing cycle."
+          section="plan"
         />
       )}
       {!areLimitsReadable && (
         <LimitNotice
           title="Your saved limits couldn’t be read"
-          message="Only the limits shown here apply. Until you save them again, the widget and schedules won’t start the hotspot."
+          message="Only the limits shown here apply. Until you save them again, the widget, schedules and Bluetooth won’t start the hotspot."
         />
       )}
     </>

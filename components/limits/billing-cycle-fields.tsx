@@ -3,9 +3,8 @@ import { format } from 'date-fns/format';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
-import { showToast } from '@/components/ui/toast';
+import { usePicker } from '@/components/ui/use-picker';
 import { parseLocalDate, toLocalDate } from '@/domain/local-date';
-import { useRuntime } from '@/hooks/use-runtime';
 
 import type { LimitSectionProps } from './limit-card';
 import { describeFieldError } from './limit-text';
@@ -52,14 +51,12 @@ function MonthlyFields({ form }: LimitSectionProps) {
 }
 
 function IntervalFields({ form }: LimitSectionProps) {
-  const { picker } = useRuntime().services;
+  const picker = usePicker();
   const startDate = parseLocalDate(form.draft.plan.startDate);
 
-  function pickStartDate() {
-    picker.pickDate(startDate).then(
-      (date) => date && form.updateDraft('plan', { startDate: toLocalDate(date) }),
-      () => showToast('The calendar couldn’t be opened. Try again.', { severity: 'error' }),
-    );
+  async function pickStartDate() {
+    const date = await picker.pickDate(startDate);
+    if (date) form.updateDraft('plan', { startDate: toLocalDate(date) });
   }
 
   return (
@@ -76,7 +73,7 @@ function IntervalFields({ form }: LimitSectionProps) {
         icon="calendar-outline"
         title={format(startDate, 'EEE d MMM yyyy')}
         subtitle="First day of a cycle"
-        onPress={pickStartDate}
+        onPress={() => void pickStartDate()}
       />
     </>
   );

@@ -19,7 +19,7 @@ export function ManualModePage({ onNext, ...stepProps }: PageProps) {
           icon="toggle-outline"
           iconTone="primary"
           title="You flip the switch"
-          subtitle="One tap opens Android’s settings"
+          subtitle="One tap opens hotspot settings"
         />
         <ListRow
           icon="notifications-outline"

@@ -15,7 +15,7 @@ export function NoSchedules({ onAdd }: NoSchedulesProps) {
     return (
       <EmptyState
         icons={['sunny-outline', 'help-outline', 'moon-outline']}
-        title="Can’t read your schedules"
+        title="Schedules couldn’t be read"
         message="They aren’t deleted, but they can’t run until Spotkeeper can read them."
         action={{ label: 'Try again', icon: 'refresh-outline', onPress: () => void commands.refresh() }}
       />

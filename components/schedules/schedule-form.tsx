@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { SheetContent } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { showToast } from '@/components/ui/toast';
@@ -48,7 +49,28 @@ export function ScheduleForm({ id, initialDraft, now, onDirtyChange, onSaved, on
   }
 
   return (
-    <>
+    <SheetContent
+      footer={
+        <View className="flex-row flex-wrap-reverse gap-2">
+          {onDelete && (
+            <Button
+              label="Delete"
+              icon="trash-outline"
+              variant="outline"
+              onPress={onDelete}
+              className="grow"
+            />
+          )}
+          <Button
+            label="Save"
+            disabled={error !== null}
+            loading={isSaving}
+            onPress={saveSchedule}
+            className="grow-[4]"
+          />
+        </View>
+      }
+    >
       <SegmentedControl
         label="Action"
         options={ACTION_OPTIONS}
@@ -57,18 +79,6 @@ export function ScheduleForm({ id, initialDraft, now, onDirtyChange, onSaved, on
       />
       <TimingFields fields={fields} now={now} onChange={changeFields} />
       <ScheduleSummary id={id} draft={draft} now={now} />
-      <View className="flex-row flex-wrap-reverse gap-2">
-        {onDelete && (
-          <Button label="Delete" icon="trash-outline" variant="outline" onPress={onDelete} className="grow" />
-        )}
-        <Button
-          label="Save"
-          disabled={error !== null}
-          loading={isSaving}
-          onPress={saveSchedule}
-          className="grow-[4]"
-        />
-      </View>
-    </>
+    </SheetContent>
   );
 }

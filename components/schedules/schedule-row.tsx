@@ -56,7 +56,7 @@ export function ScheduleRow({
             <View className="min-h-10 flex-row flex-wrap content-center items-center gap-x-3 pr-14">
               <TimeText time={time} uses24HourClock={uses24HourClock} tone={tone} />
               <View className="flex-row items-center gap-1.5">
-                <StatusDot tone={action === 'on' ? 'success' : 'muted'} />
+                <StatusDot tone={enabled && action === 'on' ? 'success' : 'muted'} />
                 <Text tone={tone}>{ACTION_LABELS[action]}</Text>
               </View>
             </View>

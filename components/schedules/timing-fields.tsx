@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
+import { usePicker } from '@/components/ui/use-picker';
 import { parseLocalDate, toLocalDate } from '@/domain/local-date';
 import { useClockFormat } from '@/hooks/use-clock-format';
-import { useRuntime } from '@/hooks/use-runtime';
 import { capitalizeText, formatDay } from '@/utils/format';
 
 import { PickerField } from './picker-field';
@@ -26,7 +26,7 @@ type TimingFieldsProps = {
 };
 
 export function TimingFields({ fields, now, onChange }: TimingFieldsProps) {
-  const { picker } = useRuntime().services;
+  const picker = usePicker();
   const { uses24HourClock, firstWeekday } = useClockFormat();
   const date = parseLocalDate(fields.date ?? getDefaultDate(fields.time, now));
   const dateText = capitalizeText(formatDay(date, now));

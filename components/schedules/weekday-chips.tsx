@@ -1,14 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { RADII, SIZES, TYPE_SCALE } from '@/constants/theme';
+import { useScaledWindowWidth } from '@/hooks/use-scaled-window-width';
 import { useThemeColors } from '@/hooks/use-theme';
 
 import { getOrderedWeekdays } from './schedule-text';
 
 /** Seven touch targets, their gaps and the sheet's padding. */
 const MIN_SINGLE_ROW_WIDTH = 380;
+/** Above this, "Wed" does not fit a quarter of a 320 dp screen. */
+const MAX_FONT_SCALE = 1.8;
 
 type WeekdayChipsProps = {
   weekdays: number[];
@@ -18,8 +21,8 @@ type WeekdayChipsProps = {
 
 export function WeekdayChips({ weekdays, firstWeekday, onChange }: WeekdayChipsProps) {
   const colors = useThemeColors();
-  const { width, fontScale } = useWindowDimensions();
-  const widthStyle = width >= MIN_SINGLE_ROW_WIDTH * fontScale ? styles.singleRowChip : styles.twoRowChip;
+  const scaledWidth = useScaledWindowWidth();
+  const widthStyle = scaledWidth >= MIN_SINGLE_ROW_WIDTH ? styles.singleRowChip : styles.twoRowChip;
 
   function toggleWeekday(weekday: number) {
     playSelectionHaptic();
@@ -48,6 +51,7 @@ export function WeekdayChips({ weekdays, firstWeekday, onChange }: WeekdayChipsP
               { backgroundColor: isSelected ? colors.selected : colors.raised },
             ]}
             textStyle={styles.label}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {name.slice(0, 3)}
           </Chip>

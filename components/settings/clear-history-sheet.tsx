@@ -1,16 +1,15 @@
 import { useState } from 'react';
 
-import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { BottomSheet, SheetContent } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { CheckboxRow } from '@/components/ui/checkbox-row';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import type { HistoryKind } from '@/controllers/history-controller';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useRecord } from '@/hooks/use-stores';
 import { capitalizeText, formatCount, formatList } from '@/utils/format';
-
-import { CheckboxRow } from './checkbox-row';
 
 type HistoryOption = { kind: HistoryKind; name: string; description: string };
 
@@ -70,7 +69,11 @@ function ClearHistoryForm({ onCleared }: ClearHistoryFormProps) {
   }
 
   return (
-    <>
+    <SheetContent
+      footer={
+        <Button label="Clear selected" variant="danger" disabled={!hasSelection} onPress={clearSelection} />
+      }
+    >
       <Card>
         {options.map(({ kind, name, description }) => (
           <CheckboxRow
@@ -87,7 +90,6 @@ function ClearHistoryForm({ onCleared }: ClearHistoryFormProps) {
           ? `This deletes ${selectedNames}. It can’t be undone.`
           : 'Choose what to clear. Your network, limits and schedules stay as they are.'}
       </Text>
-      <Button label="Clear selected" variant="danger" disabled={!hasSelection} onPress={clearSelection} />
-    </>
+    </SheetContent>
   );
 }

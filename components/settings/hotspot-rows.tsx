@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { CONTROL_MODE_LABELS } from '@/controllers/text/labels';
 import { ONBOARDING_PERMISSIONS } from '@/domain/permissions';
 import { getBluetoothTriggerAddresses, type Settings } from '@/domain/settings';
+import { useIsPhoneChecked } from '@/hooks/use-is-phone-checked';
 import { useCapabilities, useRecord, useStores } from '@/hooks/use-stores';
 import { formatCount } from '@/utils/format';
 
@@ -13,9 +14,9 @@ function describeAutomation(settings: Settings): string {
   const deviceCount = getBluetoothTriggerAddresses(settings).length;
   const descriptions = [
     deviceCount > 0 && `On with ${formatCount(deviceCount, 'Bluetooth device')}`,
-    settings.isMonitoringEnabled && 'Watching for a hotspot turned on elsewhere',
+    settings.isMonitoringEnabled && 'Limits always apply',
   ];
-  return descriptions.filter(Boolean).join(' · ') || 'Off';
+  return descriptions.filter(Boolean).join(' · ') || 'Off · Can start with your car';
 }
 
 /** Rows that open another screen, each with that screen's current status. */
@@ -23,10 +24,10 @@ export function HotspotRows() {
   const navigation = useNavigation();
   const settings = useRecord('settings');
   const { controlMode } = useCapabilities();
-  const isReady = useStores((stores) => stores.system.getState().startupPhase === 'ready');
+  const isPhoneChecked = useIsPhoneChecked();
   const permissions = useStores((stores) => stores.system.getState().permissions);
   const deniedCount = ONBOARDING_PERMISSIONS.filter((name) => permissions[name] === 'denied').length;
-  const needsPermission = isReady && deniedCount > 0;
+  const needsPermission = isPhoneChecked && deniedCount > 0;
   const permissionStatus = needsPermission
     ? `${formatCount(deniedCount, 'permission')} missing`
     : 'Everything needed is allowed';
@@ -36,14 +37,14 @@ export function HotspotRows() {
       <ListRow
         icon="options-outline"
         title="Control mode"
-        subtitle={isReady ? CONTROL_MODE_LABELS[controlMode] : CHECKING_LABEL}
+        subtitle={isPhoneChecked ? CONTROL_MODE_LABELS[controlMode] : CHECKING_LABEL}
         onPress={() => navigation.navigate('ControlMode')}
       />
       <ListRow
         icon={needsPermission ? 'alert-circle-outline' : 'shield-checkmark-outline'}
         iconTone={needsPermission ? 'warning' : 'default'}
         title="Permissions"
-        subtitle={isReady ? permissionStatus : CHECKING_LABEL}
+        subtitle={isPhoneChecked ? permissionStatus : CHECKING_LABEL}
         onPress={() => navigation.navigate('Permissions')}
       />
       <ListRow

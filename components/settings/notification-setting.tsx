@@ -1,20 +1,21 @@
+import { usePermission } from '@/components/permissions/use-permission';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
+import { useIsPhoneChecked } from '@/hooks/use-is-phone-checked';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useRecord, useStores } from '@/hooks/use-stores';
+import { useRecord } from '@/hooks/use-stores';
 
 const TITLE = 'Routine notices';
 
 export function NotificationSetting() {
-  const { commands, services } = useRuntime();
+  const { commands } = useRuntime();
   const { areNoticesEnabled } = useRecord('settings');
-  const isBlocked = useStores((stores) => {
-    const { startupPhase, permissions } = stores.system.getState();
-    return startupPhase === 'ready' && permissions.notifications === 'denied';
-  });
+  const isPhoneChecked = useIsPhoneChecked();
+  const { status, openSettings } = usePermission('notifications');
+  const isBlocked = isPhoneChecked && status === 'denied';
 
   return (
     <>
@@ -36,12 +37,7 @@ export function NotificationSetting() {
           <Text variant="caption" tone="warning">
             Android blocks all of Spotkeeper’s notifications, even urgent alerts.
           </Text>
-          <Button
-            label="Open settings"
-            variant="outline"
-            compact
-            onPress={() => services.permissions.openPermissionSettings('notifications')}
-          />
+          <Button label="Open settings" variant="outline" compact onPress={openSettings} />
         </>
       ) : (
         <Text variant="caption" tone="muted">

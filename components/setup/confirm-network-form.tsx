@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { CredentialRow } from '@/components/share/credential-row';
+import { SheetContent } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
@@ -20,8 +21,8 @@ const METHOD_OPTIONS = [
 type Method = (typeof METHOD_OPTIONS)[number]['value'];
 
 const INSTRUCTIONS: Record<Method, string> = {
-  type: 'Android doesn’t let Spotkeeper read your hotspot’s name and password. Type them exactly as its settings show them.',
-  copy: 'Android doesn’t let Spotkeeper change your hotspot’s name and password. Paste these into its settings, then come back.',
+  type: 'Android doesn’t let Spotkeeper read your hotspot’s name and password. Type them exactly as its hotspot settings show them.',
+  copy: 'Android doesn’t let Spotkeeper change your hotspot’s name and password. Paste these into its hotspot settings, then come back.',
 };
 
 type ConfirmNetworkFormProps = DraftProps & {
@@ -36,7 +37,16 @@ export function ConfirmNetworkForm({ onCopied, onSaved, ...draftProps }: Confirm
   const [generatedConfig] = useState(() => generateNetworkConfig(services.random.getRandomBytes));
 
   return (
-    <>
+    <SheetContent
+      footer={
+        <SaveButton
+          label={method === 'type' ? 'Save' : 'I’ve pasted both'}
+          commandName="confirmConfig"
+          config={method === 'type' ? draftProps.draft : generatedConfig}
+          onSaved={onSaved}
+        />
+      }
+    >
       <SegmentedControl
         label="Name and password"
         options={METHOD_OPTIONS}
@@ -63,12 +73,6 @@ export function ConfirmNetworkForm({ onCopied, onSaved, ...draftProps }: Confirm
         onPress={commands.openSystemPage}
       />
       {method === 'type' && <NetworkFields {...draftProps} extraSecurity="wpa3" />}
-      <SaveButton
-        label={method === 'type' ? 'Save' : 'I’ve pasted both'}
-        commandName="confirmConfig"
-        config={method === 'type' ? draftProps.draft : generatedConfig}
-        onSaved={onSaved}
-      />
-    </>
+    </SheetContent>
   );
 }

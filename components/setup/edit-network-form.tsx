@@ -1,3 +1,4 @@
+import { SheetContent } from '@/components/ui/bottom-sheet';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -23,7 +24,9 @@ export function EditNetworkForm({ initialConfig, draft, onChange, onSaved }: Edi
   const isSessionOpen = useStores((stores) => selectOpenSession(stores) !== null);
 
   return (
-    <>
+    <SheetContent
+      footer={<SaveButton label="Save" commandName="saveConfig" config={draft} onSaved={onSaved} />}
+    >
       <NetworkFields initialConfig={initialConfig} draft={draft} onChange={onChange} canGeneratePassword />
       {canSelectBand && (
         <SegmentedControl
@@ -49,7 +52,6 @@ export function EditNetworkForm({ initialConfig, draft, onChange, onSaved }: Edi
           Saving a change restarts the hotspot. Your devices will need to reconnect.
         </Text>
       )}
-      <SaveButton label="Save" commandName="saveConfig" config={draft} onSaved={onSaved} />
-    </>
+    </SheetContent>
   );
 }

@@ -1,5 +1,7 @@
+import { View } from 'react-native';
+
 import { Button } from '@/components/ui/button';
-import { NoticeCard } from '@/components/ui/notice-card';
+import { Text } from '@/components/ui/text';
 import { validateHotspotConfig, type NetworkConfig } from '@/domain/hotspot-config';
 
 import { useSaveConfig } from './use-save-config';
@@ -18,7 +20,16 @@ export function SaveButton({ label, commandName, config, onSaved }: SaveButtonPr
 
   return (
     <>
-      {errorMessage !== null && <NoticeCard severity="error" title="Not saved" message={errorMessage} />}
+      {errorMessage !== null && (
+        <View accessible aria-live="polite">
+          <Text variant="bodyStrong" tone="error">
+            Not saved
+          </Text>
+          <Text variant="caption" tone="error">
+            {errorMessage}
+          </Text>
+        </View>
+      )}
       <Button label={label} disabled={!isValid} loading={isSaving} onPress={() => saveConfig(config)} />
     </>
   );

@@ -40,7 +40,9 @@ export function CredentialRow({ label, value, isSecret = false, onCopied }: Cred
         <Text variant="caption" tone="muted">
           {label}
         </Text>
-        <Text variant="label">{isMasked ? MASK : value}</Text>
+        <Text variant="label" numberOfLines={isMasked ? 1 : undefined}>
+          {isMasked ? MASK : value}
+        </Text>
       </View>
       {isSecret && (
         <IconButton

@@ -25,7 +25,7 @@ export function NetworkDetails({ config, onEdit }: NetworkDetailsProps) {
         <>
           <Divider />
           <ListRow
-            title="Changed it in Android’s settings?"
+            title="Changed it in hotspot settings?"
             subtitle="Update it here too, or the code won’t work"
             onPress={onEdit}
           />

@@ -9,6 +9,8 @@ import { useThemeColors } from '@/hooks/use-theme';
 
 const SCREEN_PADDING = 16;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.45;
+/** Keeps a generated network name from breaking inside a word. */
+const MAX_NAME_FONT_SCALE = 1.25;
 /** Four modules of the smallest code, which has 21, and so at least four of any other. */
 const QUIET_ZONE_FRACTION = 4 / 21;
 
@@ -35,7 +37,12 @@ export function QrCard({ config, imageRef }: QrCardProps) {
             backgroundColor={colors.qrBackground}
           />
         </View>
-        <Text variant="headline" tone="qrForeground" className="max-w-full px-4 text-center">
+        <Text
+          variant="headline"
+          tone="qrForeground"
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          className="max-w-full px-4 text-center"
+        >
           {config.ssid}
         </Text>
         <Text tone="qrCaption" className="px-4 text-center">

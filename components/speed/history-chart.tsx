@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { FONT_FAMILIES, TYPE_SCALE } from '@/constants/theme';
@@ -31,7 +31,9 @@ type HistoryChartProps = {
 export function HistoryChart({ results }: HistoryChartProps) {
   const colors = useThemeColors();
   const [width, setWidth] = useState(0);
-  const plotWidth = width - AXIS_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const axisWidth = AXIS_WIDTH * fontScale;
+  const plotWidth = width - axisWidth;
   const downloadRates = results.map((result) => result.downloadMbps);
   const uploadRates = results.map((result) => result.uploadMbps);
 
@@ -62,7 +64,7 @@ export function HistoryChart({ results }: HistoryChartProps) {
           rulesColor={colors.border}
           xAxisColor={colors.border}
           yAxisThickness={0}
-          yAxisLabelWidth={AXIS_WIDTH}
+          yAxisLabelWidth={axisWidth}
           yAxisTextStyle={{
             ...TYPE_SCALE.caption,
             fontFamily: FONT_FAMILIES.regular,

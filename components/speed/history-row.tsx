@@ -38,7 +38,7 @@ export function HistoryRow({ result, timeLabel }: HistoryRowProps) {
           {details.join(' · ')}
         </Text>
         <Text variant="caption" tone="muted" tabular>
-          {latencyMs} ms
+          {`${latencyMs} ms`}
         </Text>
       </View>
     </View>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { SheetContent } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -18,12 +19,12 @@ const ERROR_MESSAGES: Record<ServerUrlError, string> = {
 
 type ServerFormProps = {
   saveLabel: string;
-  onEdit: (hasChanges: boolean) => void;
+  onDirtyChange: (isDirty: boolean) => void;
   onSaved: () => void;
   onRemoved: () => void;
 };
 
-export function ServerForm({ saveLabel, onEdit, onSaved, onRemoved }: ServerFormProps) {
+export function ServerForm({ saveLabel, onDirtyChange, onSaved, onRemoved }: ServerFormProps) {
   const { commands, services } = useRuntime();
   const { speedTestUrl } = useRecord('settings');
   const [initialText] = useState(speedTestUrl ?? '');
@@ -33,7 +34,7 @@ export function ServerForm({ saveLabel, onEdit, onSaved, onRemoved }: ServerForm
   function changeText(nextText: string) {
     setText(nextText);
     setError(null);
-    onEdit(nextText !== initialText);
+    onDirtyChange(nextText !== initialText);
   }
 
   async function saveUrl() {
@@ -47,7 +48,7 @@ export function ServerForm({ saveLabel, onEdit, onSaved, onRemoved }: ServerForm
   }
 
   return (
-    <>
+    <SheetContent footer={<Button label={saveLabel} onPress={saveUrl} />}>
       <Text tone="muted">
         A test exchanges random data with a server of your choice, which sees your IP address.
       </Text>
@@ -67,16 +68,14 @@ export function ServerForm({ saveLabel, onEdit, onSaved, onRemoved }: ServerForm
       <Text variant="caption" tone="muted">
         The server must answer GET /__down?bytes=N with N bytes, and accept POST /__up.
       </Text>
-      <Button label={saveLabel} onPress={saveUrl} />
       {initialText !== '' && (
         <Button
           label={services.appInfo.defaultSpeedTestUrl ? 'Use the default server' : 'Remove server'}
-          variant="text"
+          variant="outline"
           compact
           onPress={removeUrl}
-          className="-mt-2"
         />
       )}
-    </>
+    </SheetContent>
   );
 }

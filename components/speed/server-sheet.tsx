@@ -23,7 +23,7 @@ export function ServerSheet({ visible, onClose, onStartTest }: ServerSheetProps)
     <BottomSheet visible={visible} title="Speed test server" onDismiss={requestClose}>
       <ServerForm
         saveLabel={onStartTest ? 'Save and start' : 'Save'}
-        onEdit={setIsDirty}
+        onDirtyChange={setIsDirty}
         onSaved={handleSaved}
         onRemoved={close}
       />

@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-
 import { MetricCard, MetricRow } from '@/components/ui/metric-card';
 import type { SpeedTestPhase } from '@/domain/speed-test';
+import { useScaledWindowWidth } from '@/hooks/use-scaled-window-width';
 import { useStores } from '@/hooks/use-stores';
 
 import { describePhaseValue, formatPhaseValue, PHASE_DISPLAYS } from './speed-text';
@@ -25,9 +24,9 @@ type PhaseCardProps = {
 
 function PhaseCard({ phase }: PhaseCardProps) {
   const value = useStores((stores) => stores.speedTest.getState().values[phase]);
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const { label, unit, tone } = PHASE_DISPLAYS[phase];
-  const isUnitInline = width / fontScale >= MIN_INLINE_UNIT_WIDTH;
+  const isUnitInline = scaledWidth >= MIN_INLINE_UNIT_WIDTH;
 
   return (
     <MetricCard

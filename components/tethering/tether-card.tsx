@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Spinner } from '@/components/ui/spinner';
-import { StatusDot } from '@/components/ui/status-dot';
+import { StatusLabel } from '@/components/ui/status-label';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
 import { TETHER_LABELS } from '@/controllers/text/labels';
@@ -46,15 +46,7 @@ export function TetherCard({ kind }: TetherCardProps) {
     <Card className="gap-2.5">
       <View className="min-h-touch flex-row items-center gap-3">
         <IconTile icon={TETHER_ICONS[kind]} tone={tether.active ? 'primary' : 'default'} />
-        <View accessible aria-label={`${label}: ${status}`} aria-live="polite" className="flex-1">
-          <Text variant="label">{label}</Text>
-          <View className="flex-row items-center gap-1.5">
-            <StatusDot tone={statusTone} />
-            <Text variant="caption" tone="muted" className="shrink">
-              {status}
-            </Text>
-          </View>
-        </View>
+        <StatusLabel title={label} status={status} tone={statusTone} />
         {control === 'spinner' && (
           <View className="w-touch">
             <Spinner />

@@ -5,7 +5,7 @@ import type { TetherRequest } from '@/store/tether-requests-store';
 
 export type TetherAction = 'openSettings' | 'allowBluetooth' | 'enableBluetooth';
 
-export type TetherView = {
+type TetherView = {
   status: string;
   statusTone: Tone;
   /** A switch shows a state, so there is none while the state is unknown. */
@@ -54,7 +54,7 @@ export function getTetherView(
   const settingsAction = canToggle ? 'openSettings' : undefined;
 
   if (!active && (!supported || request?.failure === 'unsupported')) {
-    const message = 'This phone doesn’t offer it to apps. The system settings may still have it.';
+    const message = 'This phone doesn’t offer it to apps. Android’s hotspot settings may still have it.';
     return { status: 'Not supported', statusTone: 'muted', control: 'none', message, action: settingsAction };
   }
   if (unmetRequirement === 'bluetoothPermission') {

@@ -1,11 +1,15 @@
+import { usePermission } from '@/components/permissions/use-permission';
 import type { ButtonAction } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
 import { useRuntime } from '@/hooks/use-runtime';
 
 import type { TetherAction } from './tether-view';
+import { useEnableBluetoothAction } from './use-enable-bluetooth-action';
 
 export function useTetherActions(): Record<TetherAction, ButtonAction> {
-  const { commands, services } = useRuntime();
+  const { services } = useRuntime();
+  const enableBluetooth = useEnableBluetoothAction();
+  const bluetoothPermission = usePermission('bluetooth');
 
   function openSettings() {
     services.hotspot.openTetherSettings().catch(() => {
@@ -15,15 +19,9 @@ export function useTetherActions(): Record<TetherAction, ButtonAction> {
     });
   }
 
-  function enableBluetooth() {
-    services.hotspot.requestBluetoothEnable().catch(() => {
-      showToast('Couldn’t turn on Bluetooth. Turn it on in your phone’s settings.', { severity: 'error' });
-    });
-  }
-
   return {
-    openSettings: { label: 'Open system settings', icon: 'open-outline', onPress: openSettings },
-    enableBluetooth: { label: 'Turn on Bluetooth', onPress: enableBluetooth },
-    allowBluetooth: { label: 'Allow Bluetooth', onPress: () => void commands.requestPermission('bluetooth') },
+    openSettings: { label: 'Open hotspot settings', icon: 'open-outline', onPress: openSettings },
+    enableBluetooth,
+    allowBluetooth: { label: 'Allow Bluetooth', onPress: bluetoothPermission.request },
   };
 }

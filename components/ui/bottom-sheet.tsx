@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { joinClassNames } from './class-names';
 import { ModalPortal } from './modal-portal';
 import { Text } from './text';
 
@@ -17,7 +18,7 @@ type BottomSheetProps = {
   title: string;
   /** Called for the back gesture, a tap on the backdrop and a downward drag of the title. */
   onDismiss: () => void;
-  /** Mounted each time the sheet opens. */
+  /** Mounted each time the sheet opens. They render one `SheetContent`. */
   children: ReactNode;
 };
 
@@ -74,11 +75,26 @@ function SheetPanel({ title, onDismiss, children }: Omit<BottomSheetProps, 'visi
             </Text>
           </View>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-4 pt-1">
-          {children}
-        </ScrollView>
+        {children}
       </View>
     </Animated.View>
+  );
+}
+
+type SheetContentProps = {
+  /** Pinned below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+export function SheetContent({ footer, children }: SheetContentProps) {
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-2 pt-1">
+        {children}
+      </ScrollView>
+      <View className={joinClassNames('gap-2 px-4 pt-2', footer !== undefined && 'pb-4')}>{footer}</View>
+    </>
   );
 }
 

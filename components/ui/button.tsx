@@ -27,7 +27,6 @@ type ButtonProps = ButtonAction & {
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
   accessibilityLabel?: string;
-  accessibilityHint?: string;
   /** Layout classes for the touch target, such as `grow` or `self-start`. */
   className?: string;
 };
@@ -41,7 +40,6 @@ export function Button({
   disabled = false,
   loading = false,
   accessibilityLabel,
-  accessibilityHint,
   className,
 }: ButtonProps) {
   const { enabledClass, disabledClass, tone } = VARIANTS[variant];
@@ -52,10 +50,12 @@ export function Button({
       role="button"
       aria-label={accessibilityLabel ?? label}
       aria-busy={loading}
-      accessibilityHint={accessibilityHint}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      className={joinClassNames('min-h-touch min-w-touch justify-center active:opacity-70', className)}
+      className={joinClassNames(
+        'min-h-touch min-w-touch max-w-full justify-center active:opacity-70',
+        className,
+      )}
     >
       <View
         className={joinClassNames(

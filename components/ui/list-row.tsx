@@ -16,7 +16,6 @@ type ListRowProps = {
   trailingIcon?: IconName;
   /** A control beside the row, with its own touch target and TalkBack focus. */
   accessory?: ReactNode;
-  accessibilityLabel?: string;
   accessibilityHint?: string;
 };
 
@@ -28,7 +27,6 @@ export function ListRow({
   onPress,
   trailingIcon,
   accessory,
-  accessibilityLabel,
   accessibilityHint,
 }: ListRowProps) {
   const endIcon = trailingIcon ?? (onPress && !accessory ? 'chevron-forward' : undefined);
@@ -52,7 +50,6 @@ export function ListRow({
       {onPress ? (
         <Pressable
           role="button"
-          aria-label={accessibilityLabel}
           accessibilityHint={accessibilityHint}
           onPress={() => onPress()}
           className="min-h-touch flex-1 flex-row items-center gap-3 active:opacity-70"
@@ -60,11 +57,7 @@ export function ListRow({
           {content}
         </Pressable>
       ) : (
-        <View
-          accessible
-          aria-label={accessibilityLabel}
-          className="min-h-touch flex-1 flex-row items-center gap-3"
-        >
+        <View accessible className="min-h-touch flex-1 flex-row items-center gap-3">
           {content}
         </View>
       )}

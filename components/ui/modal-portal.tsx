@@ -1,6 +1,8 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+
+import { OverlayLayer } from './overlay-layer';
 
 const ModalCountContext = createContext<((update: (count: number) => number) => void) | null>(null);
 
@@ -43,13 +45,7 @@ export function ModalPortal({ visible, children }: ModalPortalProps) {
 
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <View style={styles.layer}>{children}</View>
-      </KeyboardAvoidingView>
+      <OverlayLayer>{children}</OverlayLayer>
     </Portal>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { flex: 1, pointerEvents: 'box-none' },
-});

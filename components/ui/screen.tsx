@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,12 +12,21 @@ type ScreenProps = {
   headerAccessory?: ReactNode;
   /** When false, `children` fill the screen without padding: for a list that scrolls itself. */
   scrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
-export function Screen({ title, onBack, headerAccessory, scrollable = true, footer, children }: ScreenProps) {
+export function Screen({
+  title,
+  onBack,
+  headerAccessory,
+  scrollable = true,
+  scrollViewRef,
+  footer,
+  children,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
 
@@ -35,7 +44,11 @@ export function Screen({ title, onBack, headerAccessory, scrollable = true, foot
       >
         {title !== undefined && <ScreenHeader title={title} onBack={onBack} accessory={headerAccessory} />}
         {scrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 px-4 pb-4">
+          <ScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow gap-3 px-4 pb-4"
+          >
             {children}
           </ScrollView>
         ) : (

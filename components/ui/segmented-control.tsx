@@ -4,6 +4,9 @@ import { joinClassNames } from './class-names';
 import { playSelectionHaptic } from './haptics';
 import { Text } from './text';
 
+/** Under 100, so that a rounding error cannot wrap the last segment. */
+const ROW_WIDTH_PERCENT = 99.9;
+
 export type SegmentOption<Value> = {
   value: Value;
   label: string;
@@ -18,7 +21,6 @@ type SegmentedControlProps<Value> = {
   options: readonly SegmentOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  disabled?: boolean;
 };
 
 export function SegmentedControl<Value extends string | number>({
@@ -27,10 +29,9 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  disabled = false,
 }: SegmentedControlProps<Value>) {
   // Segments share the row equally, and wrap when large text makes one wider than its share.
-  const segmentWidthPercent = Math.floor(100 / options.length);
+  const segmentWidthPercent = ROW_WIDTH_PERCENT / options.length;
 
   function selectValue(nextValue: Value) {
     if (nextValue === value) return;
@@ -41,44 +42,39 @@ export function SegmentedControl<Value extends string | number>({
   return (
     <View className="gap-1.5">
       {showLabel && <Text variant="bodyStrong">{label}</Text>}
-      <View
-        role="radiogroup"
-        aria-label={label}
-        className={joinClassNames(
-          'flex-row flex-wrap rounded-button border border-border px-1',
-          disabled && 'opacity-50',
-        )}
-      >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Pressable
-              key={option.value}
-              role="radio"
-              aria-label={option.accessibilityLabel ?? option.label}
-              aria-checked={isSelected}
-              disabled={disabled}
-              onPress={() => selectValue(option.value)}
-              className="min-h-touch max-w-full grow py-1 active:opacity-70"
-              style={{ minWidth: `${segmentWidthPercent}%` }}
-            >
-              <View
-                className={joinClassNames(
-                  'grow justify-center overflow-hidden rounded-md p-0.5',
-                  isSelected && 'bg-selected',
-                )}
+      {/* Yoga resolves a percentage `minWidth` against the row's parent, so the row has no padding or border. */}
+      <View className="rounded-button border border-border px-1">
+        <View role="radiogroup" aria-label={label} className="flex-row flex-wrap">
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            return (
+              <Pressable
+                key={option.value}
+                role="radio"
+                aria-label={option.accessibilityLabel ?? option.label}
+                aria-checked={isSelected}
+                onPress={() => selectValue(option.value)}
+                className="min-h-touch max-w-full grow py-1 active:opacity-70"
+                style={{ minWidth: `${segmentWidthPercent}%` }}
               >
-                <Text
-                  variant={isSelected ? 'bodyStrong' : 'body'}
-                  tone={isSelected ? 'onSelected' : 'muted'}
-                  className="text-center"
+                <View
+                  className={joinClassNames(
+                    'grow justify-center overflow-hidden rounded-md p-0.5',
+                    isSelected && 'bg-selected',
+                  )}
                 >
-                  {option.label}
-                </Text>
-              </View>
-            </Pressable>
-          );
-        })}
+                  <Text
+                    variant={isSelected ? 'bodyStrong' : 'body'}
+                    tone={isSelected ? 'onSelected' : 'muted'}
+                    className="text-center"
+                  >
+                    {option.label}
+                  </Text>
+                </View>
+              </Pressable>
+            );
+          })}
+        </View>
       </View>
     </View>
   );

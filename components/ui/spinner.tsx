@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useToneColor, type Tone } from './tone';
 
@@ -10,5 +10,10 @@ type SpinnerProps = {
 /** Decorative: the surrounding control or text announces that it is busy. */
 export function Spinner({ size = 'small', tone = 'primary' }: SpinnerProps) {
   const color = useToneColor(tone);
-  return <ActivityIndicator size={size} color={color} aria-hidden />;
+  // ActivityIndicator ignores `aria-hidden` on Android.
+  return (
+    <View aria-hidden>
+      <ActivityIndicator size={size} color={color} />
+    </View>
+  );
 }

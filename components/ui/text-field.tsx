@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useThemeColors } from '@/hooks/use-theme';
@@ -6,7 +6,7 @@ import { useThemeColors } from '@/hooks/use-theme';
 import { joinClassNames } from './class-names';
 import { Text } from './text';
 
-type TextFieldProps = Omit<TextInputProps, 'className' | 'style'> & {
+type TextFieldProps = Omit<TextInputProps, 'className' | 'style' | 'onFocus' | 'onBlur'> & {
   label: string;
   /** When false, only TalkBack gets `label`: for a field that its card already names. */
   showLabel?: boolean;
@@ -17,7 +17,6 @@ type TextFieldProps = Omit<TextInputProps, 'className' | 'style'> & {
   suffix?: string;
   /** Controls inside the field, after the text. */
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 };
 
 export function TextField({
@@ -27,8 +26,6 @@ export function TextField({
   error,
   suffix,
   trailing,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const colors = useThemeColors();
@@ -51,14 +48,8 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primaryText}
           selectionHandleColor={colors.primaryText}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           className="min-h-[50px] w-28 grow px-3.5 py-2 font-regular text-body text-text outline-none"
           {...inputProps}
         />

@@ -1,4 +1,7 @@
+import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import { preventUnitWrapping } from '@/utils/format';
 
 import { joinClassNames } from './class-names';
 import type { Tone } from './tone';
@@ -38,14 +41,27 @@ type TextProps = Omit<NativeTextProps, 'style'> & {
   tone?: Tone;
   /** Gives all digits one width, so that a changing number does not shift. */
   tabular?: boolean;
+  'aria-live'?: 'polite';
 };
 
-export function Text({ variant = 'body', tone = 'default', tabular, className, ...textProps }: TextProps) {
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  tabular,
+  className,
+  'aria-live': ariaLive,
+  children,
+  ...textProps
+}: TextProps) {
   return (
     <NativeText
       className={joinClassNames(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
       style={tabular ? TABULAR_FIGURES : undefined}
+      // React Native translates `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={ariaLive}
       {...textProps}
-    />
+    >
+      {Children.map(children, (child) => (typeof child === 'string' ? preventUnitWrapping(child) : child))}
+    </NativeText>
   );
 }

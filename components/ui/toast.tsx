@@ -4,6 +4,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { Button, type ButtonAction } from './button';
 import { joinClassNames } from './class-names';
+import { OverlayLayer } from './overlay-layer';
 import { SeverityIcon, type Severity } from './severity-icon';
 import { Text } from './text';
 
@@ -59,12 +60,15 @@ const TOAST_CONFIG: ToastConfig = { [TOAST_TYPE]: (params) => <ToastCard {...par
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type={TOAST_TYPE}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <OverlayLayer>
+      <Toast
+        config={TOAST_CONFIG}
+        type={TOAST_TYPE}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      />
+    </OverlayLayer>
   );
 }

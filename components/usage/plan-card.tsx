@@ -21,7 +21,7 @@ export function PlanCard() {
         subtitle={
           planEnabled ? 'Counts only the time the hotspot was on' : 'Choose an amount and your billing cycle'
         }
-        onPress={() => navigation.navigate('Limits')}
+        onPress={() => navigation.navigate('Limits', { section: 'plan' })}
       />
       {planEnabled && <PlanProgress limits={limits} />}
     </Card>

@@ -37,7 +37,7 @@ export function PlanProgress({ limits }: PlanProgressProps) {
           {isUsedUp ? 'Used up' : `${formatBytes(limitBytes - usedBytes)} left`}
         </Text>
         <Text variant="caption" tone="muted" tabular>
-          {formatBytes(usedBytes)} of {formatBytes(limitBytes)} used
+          {`${formatBytes(usedBytes)} of ${limits.planGb} GB used`}
         </Text>
       </View>
       <ProgressBar

@@ -9,7 +9,7 @@ import { formatBytes } from '@/utils/format';
 export const PLOT_HEIGHT = 128;
 
 const STEP_HEIGHT = PLOT_HEIGHT / AXIS_STEP_COUNT;
-const LARGE_FONT_SCALE = 1.2;
+const MAX_FULL_LABEL_FONT_SCALE = 1.2;
 
 type ValueAxisProps = { stepBytes: number; labelWidth: number };
 
@@ -41,12 +41,12 @@ type DayAxisProps = { bars: UsageBar[] };
 export function DayAxis({ bars }: DayAxisProps) {
   const { fontScale } = useWindowDimensions();
   const hasLabelPerBar = bars.length <= DAYS_PER_WEEK;
-  const hasLargeText = fontScale > LARGE_FONT_SCALE;
-  const middleDay = hasLargeText ? undefined : bars[Math.floor(bars.length / 2)]?.firstDay;
+  const hasShortLabels = fontScale > MAX_FULL_LABEL_FONT_SCALE;
+  const middleDay = hasShortLabels ? undefined : bars[Math.floor(bars.length / 2)]?.firstDay;
   const days = hasLabelPerBar
     ? bars.map(({ firstDay }) => firstDay)
     : [bars[0]?.firstDay, middleDay, bars.at(-1)?.lastDay].filter((day) => day !== undefined);
-  const weekdayPattern = hasLargeText ? 'EEEEE' : 'EEE';
+  const weekdayPattern = hasShortLabels ? 'EEEEE' : 'EEE';
 
   return (
     <View className="flex-row justify-between">

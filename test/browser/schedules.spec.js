@@ -26,3 +26,12 @@ test('a swipe reveals Delete, and Undo restores the schedule', async ({ page }) 
 
   await expect(row).toBeVisible();
 });
+
+test('the editor shows Save without scrolling on a small screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/?scenario=schedules-list');
+
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
+});

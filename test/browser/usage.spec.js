@@ -21,3 +21,12 @@ test('a tap on a column of the chart shows that day’s data', async ({ page }) 
 
   await expect(page.getByLabel('Fri 8 Jan: 742 MB')).toBeVisible();
 });
+
+test('"Set a plan limit" opens Limits at the plan section on a small screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await page.goto('/?scenario=usage-empty');
+
+  await page.getByRole('button', { name: 'Set a plan limit' }).click();
+
+  await expect(page.getByRole('switch', { name: 'Plan limit' })).toBeInViewport({ ratio: 1 });
+});

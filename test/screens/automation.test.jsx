@@ -7,7 +7,7 @@ import { expectStillOnAlert, expectStopped } from '../support/limits';
 import { getNotificationTexts, MINUTE_MS, SECOND_MS, setUpPhone, TOGGLING_MODES } from '../support/phone';
 
 const TRIGGER_SWITCH = 'On with a Bluetooth device';
-const MONITORING_SWITCH = 'Limits for a hotspot turned on elsewhere';
+const MONITORING_SWITCH = 'Always apply limits';
 const CAR_CHOSEN = { isBluetoothTriggerEnabled: true, bluetoothTriggerDevices: [CAR] };
 
 async function openAutomation({ state, ...setup } = {}) {
@@ -128,7 +128,7 @@ describe('the Bluetooth trigger', () => {
   test('removes a chosen device that is no longer paired', async () => {
     const phone = await openAutomation({ settings: CAR_CHOSEN, state: { pairedDevices: [HEADPHONES] } });
 
-    await pressControl(phone, `${CAR.name}, no longer paired`, 'checkbox');
+    await pressControl(phone, `${CAR.name}, No longer paired. Pair it again or untick it.`, 'checkbox');
 
     expect(screen.queryByText(CAR.name)).toBeNull();
     expect(phone.getState().bluetoothTriggerAddresses).toEqual([]);

@@ -18,7 +18,7 @@ async function beginOnboarding(mode, state) {
 }
 
 function getHeading() {
-  return screen.getByRole('heading').props.children;
+  return screen.getByRole('heading').children.join('');
 }
 
 async function skipPages(phone) {

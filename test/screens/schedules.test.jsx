@@ -45,7 +45,7 @@ describe('the list', () => {
   test('does not show unreadable schedules as none', async () => {
     await openSchedules([MORNING], { state: { unreadableKeys: ['schedules'] } });
 
-    expect(screen.getByText('Can’t read your schedules')).toBeOnTheScreen();
+    expect(screen.getByText('Schedules couldn’t be read')).toBeOnTheScreen();
   });
 
   test('is sorted by time', async () => {

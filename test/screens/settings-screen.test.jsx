@@ -38,7 +38,7 @@ describe('the status rows', () => {
       /On with 1 Bluetooth device/,
       { settings: { isBluetoothTriggerEnabled: true, bluetoothTriggerDevices: [CAR] } },
     ],
-    ['Automation', /turned on elsewhere/, { settings: { isMonitoringEnabled: true } }],
+    ['Automation', /Limits always apply/, { settings: { isMonitoringEnabled: true } }],
   ])('%s shows %s', async (title, expectedText, setup) => {
     await openSettings(setup);
 

@@ -44,7 +44,7 @@ describe.each(Object.entries(LABELS))('%s', (kind, label) => {
   test('has the system page instead of a switch when it is unsupported', async () => {
     const phone = await openTethering({ state: { unsupportedTethers: [kind] } });
 
-    await pressControl(phone, 'Open system settings');
+    await pressControl(phone, 'Open hotspot settings');
 
     expect(querySwitch(label)).not.toBeOnTheScreen();
     expect(phone.getState().openedPages).toEqual(['tetherSettings']);
@@ -73,7 +73,7 @@ test('a refusal shows the reason and the system page, and leaves the switch off'
   await pressSwitch(phone, 'USB');
 
   expect(screen.getByText(/Couldn’t turn it on. Your carrier/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open hotspot settings' })).toBeOnTheScreen();
   expect(querySwitch('USB')).not.toBeChecked();
 });
 
@@ -149,7 +149,7 @@ test.each([
 test('manual mode shows the states and the system page, without switches', async () => {
   const phone = await openTethering({ mode: 'manual', state: { activeTethers: ['usb'] } });
 
-  await pressControl(phone, 'Open system settings');
+  await pressControl(phone, 'Open hotspot settings');
 
   expect(screen.getByLabelText('USB: On')).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).not.toBeOnTheScreen();

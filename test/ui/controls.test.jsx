@@ -1,21 +1,19 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { performAndroidHapticsAsync } from 'expo-haptics';
 
-import { ThemeProvider } from '@/app/theme-provider';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Switch } from '@/components/ui/switch';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+
+import { renderThemed } from '../support/theme';
 
 const SECURITY_OPTIONS = [
   { value: 'wpa2', label: 'WPA2' },
   { value: 'open', label: 'Open' },
 ];
-
-function renderThemed(element) {
-  return render(element, { wrapper: ThemeProvider });
-}
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -81,4 +79,16 @@ test('a progress bar clamps a progress above 1', () => {
   renderThemed(<ProgressBar label="Data used" progress={1.2} />);
 
   expect(screen.getByLabelText('Data used')).toHaveAccessibilityValue({ now: 100 });
+});
+
+test('a live text sets the live region prop that Android reads', () => {
+  renderThemed(<Text aria-live="polite">Starting</Text>);
+
+  expect(screen.getByText('Starting')).toHaveProp('accessibilityLiveRegion', 'polite');
+});
+
+test('a text joins a number and its unit with a no-break space', () => {
+  renderThemed(<Text>left of 30 min</Text>);
+
+  expect(screen.getByText('left of 30 min').children).toEqual(['left of 30\u00A0min']);
 });

@@ -1,15 +1,12 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { ThemeProvider } from '@/app/theme-provider';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 
-function renderThemed(element) {
-  return render(element, { wrapper: ThemeProvider });
-}
+import { renderThemed } from '../support/theme';
 
 function ScreenWithSheet({ visible, onDismiss }) {
   return (

@@ -1,17 +1,25 @@
 import { Pressable, View } from 'react-native';
 
-import { playSelectionHaptic } from '@/components/ui/haptics';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { playSelectionHaptic } from './haptics';
+import { Icon } from './icon';
+import { Text } from './text';
+import type { Tone } from './tone';
 
 type CheckboxRowProps = {
   title: string;
-  subtitle: string;
+  subtitle?: string;
+  subtitleTone?: Tone;
   checked: boolean;
   onChange: (checked: boolean) => void;
 };
 
-export function CheckboxRow({ title, subtitle, checked, onChange }: CheckboxRowProps) {
+export function CheckboxRow({
+  title,
+  subtitle,
+  subtitleTone = 'muted',
+  checked,
+  onChange,
+}: CheckboxRowProps) {
   function toggleChecked() {
     playSelectionHaptic();
     onChange(!checked);
@@ -20,7 +28,7 @@ export function CheckboxRow({ title, subtitle, checked, onChange }: CheckboxRowP
   return (
     <Pressable
       role="checkbox"
-      aria-label={`${title}, ${subtitle}`}
+      aria-label={subtitle ? `${title}, ${subtitle}` : title}
       aria-checked={checked}
       onPress={toggleChecked}
       className="min-h-touch flex-row items-center gap-3 active:opacity-70"
@@ -28,9 +36,11 @@ export function CheckboxRow({ title, subtitle, checked, onChange }: CheckboxRowP
       <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} tone={checked ? 'primary' : 'muted'} />
       <View className="flex-1">
         <Text variant="label">{title}</Text>
-        <Text variant="caption" tone="muted">
-          {subtitle}
-        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone={subtitleTone}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
     </Pressable>
   );
