@@ -39,7 +39,7 @@ export function createBluetoothTriggerController(
     const session = getTriggeredSession();
     if (!session) return;
     const bluetoothAddresses = [...new Set([...session.bluetoothAddresses, address])];
-    await sessionWriter.save({ bluetoothAddresses, bluetoothStopElapsedMs: null });
+    await sessionWriter.saveChange({ bluetoothAddresses, bluetoothStopElapsedMs: null });
   }
 
   async function handleDisconnected(address: string): Promise<void> {
@@ -49,7 +49,7 @@ export function createBluetoothTriggerController(
       (other) => other !== address && isTriggerDevice(other),
     );
     const stopElapsedMs = services.clock.getElapsedMs() + DISCONNECT_DELAY_MS;
-    await sessionWriter.save({
+    await sessionWriter.saveChange({
       bluetoothAddresses,
       bluetoothStopElapsedMs: bluetoothAddresses.length === 0 ? stopElapsedMs : null,
     });
@@ -61,7 +61,7 @@ export function createBluetoothTriggerController(
       await system.readCapabilities();
       await toggle.turnOff('bluetooth');
     }
-    await sessionWriter.save({ bluetoothStopElapsedMs: null });
+    await sessionWriter.saveChange({ bluetoothStopElapsedMs: null });
   }
 
   return {

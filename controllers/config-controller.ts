@@ -41,11 +41,11 @@ export function createConfigController({ services, stores }: Context): ConfigCon
       id: random.createId(),
       updatedAt: clock.getTime().toISOString(),
     };
-    return stores.config.update((stored) => (stored && isSameNetwork(stored, config) ? stored : record));
+    return stores.config.updateValue((stored) => (stored && isSameNetwork(stored, config) ? stored : record));
   }
 
   function storePreviousConfig(systemConfig: NetworkConfig): Promise<boolean> {
-    return stores.previousConfig.update((stored) => stored ?? systemConfig);
+    return stores.previousConfig.updateValue((stored) => stored ?? systemConfig);
   }
 
   function isFreshInstall(): boolean {
@@ -77,7 +77,7 @@ export function createConfigController({ services, stores }: Context): ConfigCon
   async function discardUnconfirmedConfig(): Promise<void> {
     if (!isStoredConfigUnconfirmed) return;
     isStoredConfigUnconfirmed = false;
-    await stores.config.update(() => null);
+    await stores.config.updateValue(() => null);
     await adoptSystemConfig();
   }
 

@@ -16,7 +16,10 @@ export type Context = {
    */
   postNotice(notice: NotificationContent): Promise<boolean>;
   /** Queues `handler` as a later event. A handler never awaits this: the queue is serial. */
-  dispatch<Result>(eventName: string, handler: () => Result | Promise<Result>): Promise<Result | undefined>;
+  dispatchEvent<Result>(
+    eventName: string,
+    handler: () => Result | Promise<Result>,
+  ): Promise<Result | undefined>;
 };
 
 /** A monotonic time at which a controller has work to do. The runtime sets one timer, for the earliest. */

@@ -23,7 +23,7 @@ type Queued<Result = void> = Promise<Result | undefined>;
 /** What screens can ask for. A failed storage write is shown as a toast, so screens only keep their form open. */
 export type Commands = {
   /** Reads the phone again. */
-  refresh(): Queued;
+  refreshState(): Queued;
   toggleHotspot(): Queued;
   openSystemPage(): Queued;
   extendTimer(sessionId: string): Queued;
@@ -65,29 +65,29 @@ export type Commands = {
 export function createCommands(
   context: Context,
   controllers: Controllers,
-  { reconcile, refresh }: Reconciler,
+  { reconcileState, refreshState }: Reconciler,
 ): Commands {
-  const { services, stores, dispatch } = context;
+  const { services, stores, dispatchEvent } = context;
   const { toggle, session, config, limits, history, devices, tethering, schedules, speedTest } = controllers;
 
   function createCommand<Parameters extends unknown[], Result>(
     name: string,
     handler: (...parameters: Parameters) => Result | Promise<Result>,
   ): (...parameters: Parameters) => Queued<Result> {
-    return (...parameters) => dispatch(name, () => handler(...parameters));
+    return (...parameters) => dispatchEvent(name, () => handler(...parameters));
   }
 
   function toggleHotspot(): Queued {
     const wasOpen = selectOpenSession(stores) !== null;
-    return dispatch('toggleHotspot', async () => {
-      await reconcile();
+    return dispatchEvent('toggleHotspot', async () => {
+      await reconcileState();
       // The tap meant the opposite of what Home showed. If the system is there already, there is nothing to do.
-      if (wasOpen === (selectOpenSession(stores) !== null)) await toggle.toggle('app');
+      if (wasOpen === (selectOpenSession(stores) !== null)) await toggle.toggleHotspot('app');
     });
   }
 
   async function saveConfig(networkConfig: NetworkConfig): Promise<ConfigWriteResult> {
-    await reconcile();
+    await reconcileState();
     const result = await config.writeConfig(networkConfig);
     if (result === 'written' && selectOpenSession(stores)?.stopReason === null)
       await session.stopSession(null);
@@ -100,21 +100,21 @@ export function createCommands(
   }
 
   async function acknowledgeProblems(): Promise<void> {
-    stores.status.stage((status) => ({ ...status, pendingProblems: [] }));
+    stores.status.stageChange((status) => ({ ...status, pendingProblems: [] }));
     // Corrupt limits keep blocking unattended starts until the owner saves new ones.
     for (const name of RECORD_NAMES) {
-      if (name !== 'limits') await stores[name].repair();
+      if (name !== 'limits') await stores[name].repairValue();
     }
   }
 
   /** The prompt stays open until the owner answers, so it is awaited outside the queue. */
   async function requestPermission(name: PermissionName): Promise<void> {
     await services.permissions.requestPermission(name);
-    await dispatch('permissionAnswered', refresh);
+    await dispatchEvent('permissionAnswered', refreshState);
   }
 
   return {
-    refresh: createCommand('refresh', refresh),
+    refreshState: createCommand('refreshState', refreshState),
     toggleHotspot,
     openSystemPage: createCommand('openSystemPage', toggle.openSystemPage),
     extendTimer: createCommand('extendTimer', limits.extendTimer),
@@ -126,7 +126,7 @@ export function createCommands(
     findExceededLimit: limits.findExceededLimit,
     saveLimits: createCommand('saveLimits', limits.saveLimits),
     updateSettings: createCommand('updateSettings', (changes: Partial<Settings>) =>
-      stores.settings.update((settings) => ({ ...settings, ...changes })),
+      stores.settings.updateValue((settings) => ({ ...settings, ...changes })),
     ),
     clearHistory: createCommand('clearHistory', history.clearHistory),
     copyDiagnostics: controllers.diagnostics.copyReport,

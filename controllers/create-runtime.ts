@@ -28,17 +28,17 @@ export function createRuntime(services: Services): Runtime {
     getNow: () => ({ time: services.clock.getTime(), elapsedMs: services.clock.getElapsedMs() }),
     logError: (source, error) => controllers.diagnostics.logError(source, error),
     postNotice,
-    dispatch,
+    dispatchEvent,
   };
   const controllers = createControllers(context);
   const reconciler = createReconciler(context, controllers);
   const dispatchHeadlessEvent = createHeadlessDispatcher(context, controllers, reconciler);
 
-  function dispatch<Result>(
+  function dispatchEvent<Result>(
     eventName: string,
     handler: () => Result | Promise<Result>,
   ): Promise<Result | undefined> {
-    return queue.enqueue(async () => {
+    return queue.enqueueTask(async () => {
       try {
         return await handler();
       } catch (error) {
@@ -46,7 +46,7 @@ export function createRuntime(services: Services): Runtime {
         reportProblem(stores, 'unexpectedError');
         return undefined;
       } finally {
-        await reconciler.settle();
+        await reconciler.settleState();
       }
     });
   }
@@ -68,8 +68,8 @@ export function createRuntime(services: Services): Runtime {
     await queue.waitUntilDrained();
   }
 
-  void dispatch('processStarted', async () => {
-    await reconciler.reconcile();
+  void dispatchEvent('processStarted', async () => {
+    await reconciler.reconcileState();
     await controllers.session.resumeRequest();
     await controllers.schedules.runDueSchedules();
   });

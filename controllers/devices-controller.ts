@@ -87,13 +87,13 @@ export function createDevicesController(context: Context): DevicesController {
       : null;
     setChangedFields(stores.clients, { status, clients });
     if (status === 'available' || status === 'hotspotOff') {
-      await stores.devices.update((devices) => recordClients(devices, clients, time));
+      await stores.devices.updateValue((devices) => recordClients(devices, clients, time));
     }
   }
 
   async function readClients(source: string): Promise<void> {
     const clients = await hotspot.getClients().catch(() => null);
-    await context.dispatch('clientsRead', async () => {
+    await context.dispatchEvent('clientsRead', async () => {
       pendingRead = null;
       if (source !== getSource()) return;
       await (clients
@@ -147,7 +147,7 @@ export function createDevicesController(context: Context): DevicesController {
   async function setDeviceName(mac: string, name: string): Promise<RenameResult> {
     if (getDeviceNameLength(name) > MAX_DEVICE_NAME_LENGTH) return 'tooLong';
     if (!stores.devices.getValue().some((device) => device.mac === mac)) return 'notRemembered';
-    return (await stores.devices.update((devices) => renameDevice(devices, mac, name)))
+    return (await stores.devices.updateValue((devices) => renameDevice(devices, mac, name)))
       ? 'saved'
       : 'storageFailed';
   }

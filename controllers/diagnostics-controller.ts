@@ -15,7 +15,7 @@ export type DiagnosticsController = {
 export function createDiagnosticsController({ services, stores }: Context): DiagnosticsController {
   function appendEntry(message: string): void {
     const entry = { at: services.clock.getTime().toISOString(), message };
-    stores.log.stage((entries) => [...entries, entry].slice(-MAX_LOG_ENTRY_COUNT));
+    stores.log.stageChange((entries) => [...entries, entry].slice(-MAX_LOG_ENTRY_COUNT));
   }
 
   function logError(source: string, error: unknown): void {

@@ -1,6 +1,6 @@
 export type EventQueue = {
   /** Runs `task` after every earlier task has settled. */
-  enqueue<Result>(task: () => Promise<Result>): Promise<Result>;
+  enqueueTask<Result>(task: () => Promise<Result>): Promise<Result>;
   /** Makes `waitUntilDrained` wait for `work`, which runs beside the queue and must not reject. */
   trackWork(work: Promise<unknown>): void;
   /** Resolves when no task is left, including tasks that were added in the meantime. */
@@ -11,9 +11,9 @@ export function createEventQueue(): EventQueue {
   let tail: Promise<unknown> = Promise.resolve();
   const pendingWork = new Set<Promise<unknown>>();
 
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = tail.then(task);
-    // The caller of `enqueue` receives the rejection; later tasks must still run.
+    // The caller of `enqueueTask` receives the rejection; later tasks must still run.
     tail = Promise.allSettled([result]);
     trackWork(tail);
     return result;
@@ -28,5 +28,5 @@ export function createEventQueue(): EventQueue {
     while (pendingWork.size > 0) await Promise.all(pendingWork);
   }
 
-  return { enqueue, trackWork, waitUntilDrained };
+  return { enqueueTask, trackWork, waitUntilDrained };
 }

@@ -24,10 +24,10 @@ export function createHistoryController(context: Context, sessionWriter: Session
   let notifiedSessionId: string | null = null;
 
   async function archiveSession(session: Session, endReason: EndReason): Promise<void> {
-    stores.dailyUsage.stage((days) => addSessionToDays(days, session));
-    stores.sessionHistory.stage((summaries) => addSessionSummary(summaries, session, endReason));
-    const results = [await stores.dailyUsage.flush(), await stores.sessionHistory.flush()];
-    if (results.every(Boolean)) sessionWriter.stage({ isArchived: true });
+    stores.dailyUsage.stageChange((days) => addSessionToDays(days, session));
+    stores.sessionHistory.stageChange((summaries) => addSessionSummary(summaries, session, endReason));
+    const results = [await stores.dailyUsage.flushChanges(), await stores.sessionHistory.flushChanges()];
+    if (results.every(Boolean)) sessionWriter.stageChange({ isArchived: true });
   }
 
   async function postEndNotice(session: Session, endReason: EndReason): Promise<boolean> {
@@ -46,9 +46,9 @@ export function createHistoryController(context: Context, sessionWriter: Session
       getOpenSessionNotificationIds(session).map((id) => services.notifications.dismissAlert(id)),
     );
     void postEndNotice(session, endReason).then((isPosted) =>
-      context.dispatch('endNotified', async () => {
+      context.dispatchEvent('endNotified', async () => {
         if (isPosted && stores.session.getValue()?.id === session.id)
-          await sessionWriter.save({ isEndNotified: true });
+          await sessionWriter.saveChange({ isEndNotified: true });
       }),
     );
   }
@@ -59,14 +59,14 @@ export function createHistoryController(context: Context, sessionWriter: Session
     if (!session.isArchived) await archiveSession(session, session.endReason);
     if (!session.isEndNotified && notifiedSessionId !== session.id)
       await notifyEnd(session, session.endReason);
-    await stores.session.flush();
+    await stores.session.flushChanges();
   }
 
   function clearSessions(): Promise<boolean> {
     // Home shows the latest session from its own record.
-    stores.session.stage((session) => (session?.isArchived ? null : session));
-    return Promise.all([stores.sessionHistory.update(() => []), stores.session.flush()]).then((results) =>
-      results.every(Boolean),
+    stores.session.stageChange((session) => (session?.isArchived ? null : session));
+    return Promise.all([stores.sessionHistory.updateValue(() => []), stores.session.flushChanges()]).then(
+      (results) => results.every(Boolean),
     );
   }
 
@@ -78,14 +78,14 @@ export function createHistoryController(context: Context, sessionWriter: Session
     }
     const limits = stores.limits.getValue();
     const cycleStartDate = toLocalDate(getBillingCycle(limits.planCycle, services.clock.getTime()).start);
-    return stores.dailyUsage.update((days) =>
+    return stores.dailyUsage.updateValue((days) =>
       days.filter(({ date }) => limits.planEnabled && date >= cycleStartDate),
     );
   }
 
   function clearUnnamedDevices(): Promise<boolean> {
     const { blockedMacs } = stores.clients.getState();
-    return stores.devices.update((devices) =>
+    return stores.devices.updateValue((devices) =>
       devices.filter(
         ({ customName, connected, mac }) => customName !== null || connected || blockedMacs.includes(mac),
       ),
@@ -94,7 +94,7 @@ export function createHistoryController(context: Context, sessionWriter: Session
 
   async function clearHistory(kinds: HistoryKind[]): Promise<boolean> {
     const clearByKind: Record<HistoryKind, () => Promise<boolean>> = {
-      speedResults: () => stores.speedResults.update(() => []),
+      speedResults: () => stores.speedResults.updateValue(() => []),
       sessions: clearSessions,
       dailyUsage: clearDailyUsage,
       unnamedDevices: clearUnnamedDevices,

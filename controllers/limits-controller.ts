@@ -56,12 +56,12 @@ export function createLimitsController(
       isRestarting: false,
       actionDeadlineElapsedMs: clock.getElapsedMs() + ALERT_INTERVAL_MS,
     };
-    if (session.stopReason === limit) sessionWriter.stage(change);
-    else await sessionWriter.save(change);
+    if (session.stopReason === limit) sessionWriter.stageChange(change);
+    else await sessionWriter.saveChange(change);
   }
 
   async function withdrawAlert(session: Session): Promise<void> {
-    await sessionWriter.save({ stopReason: null, actionDeadlineElapsedMs: null });
+    await sessionWriter.saveChange({ stopReason: null, actionDeadlineElapsedMs: null });
     await notifications.dismissAlert(getStillOnAlertId(session));
   }
 
@@ -87,8 +87,8 @@ export function createLimitsController(
 
   async function saveLimits(input: LimitSettings): Promise<boolean> {
     const limits = limitSettingsSchema.parse(input);
-    const isSaved = await stores.limits.update(() => limits);
-    if (selectOpenSession(stores)) await sessionWriter.save((session) => applyLimits(session, limits));
+    const isSaved = await stores.limits.updateValue(() => limits);
+    if (selectOpenSession(stores)) await sessionWriter.saveChange((session) => applyLimits(session, limits));
     return isSaved;
   }
 
@@ -96,7 +96,7 @@ export function createLimitsController(
     const session = selectOpenSession(stores);
     if (session?.id !== sessionId || !canExtendTimer(session)) return;
     const elapsedMs = clock.getElapsedMs();
-    await sessionWriter.save((current) => extendTimer(current, elapsedMs));
+    await sessionWriter.saveChange((current) => extendTimer(current, elapsedMs));
     await notifications.dismissAlert(getWarningId(session));
   }
 

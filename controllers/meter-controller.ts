@@ -106,7 +106,7 @@ export function createMeterController(
     if (clock.getElapsedMs() < getNextPollElapsedMs(session)) return;
     const counters = await readCounters();
     const now = getNow();
-    sessionWriter.stage((current) => meterSession(current, counters, now));
+    sessionWriter.stageChange((current) => meterSession(current, counters, now));
     await trackFailure(session, counters);
   }
 

@@ -11,11 +11,11 @@ type Steps = Record<string, () => unknown>;
 
 export type Reconciler = {
   /** Reads the records and the phone, and brings the session in line. It precedes every decision to start or stop. */
-  reconcile(): Promise<void>;
+  reconcileState(): Promise<void>;
   /** Reconciles, and then runs the schedules that are due. */
-  refresh(): Promise<void>;
+  refreshState(): Promise<void>;
   /** Follows every event: does whatever is due, publishes the result and sets the timer. */
-  settle(): Promise<void>;
+  settleState(): Promise<void>;
 };
 
 export function createReconciler({ services, stores }: Context, controllers: Controllers): Reconciler {
@@ -35,7 +35,7 @@ export function createReconciler({ services, stores }: Context, controllers: Con
   }
 
   async function loadRecords(): Promise<void> {
-    await Promise.all(RECORD_NAMES.map((name) => stores[name].load()));
+    await Promise.all(RECORD_NAMES.map((name) => stores[name].loadValue()));
   }
 
   /** In the foreground, a toast says so. */
@@ -52,8 +52,8 @@ export function createReconciler({ services, stores }: Context, controllers: Con
     if (stores.system.getState().startupPhase === from) stores.system.setState({ startupPhase: to });
   }
 
-  async function reconcile(): Promise<void> {
-    surfaces.invalidate();
+  async function reconcileState(): Promise<void> {
+    surfaces.invalidatePublishedValues();
     await runSteps({
       loadRecords,
       reportUnreadableAutomation,
@@ -72,15 +72,15 @@ export function createReconciler({ services, stores }: Context, controllers: Con
     });
   }
 
-  async function refresh(): Promise<void> {
-    await reconcile();
+  async function refreshState(): Promise<void> {
+    await reconcileState();
     await schedules.runDueSchedules();
   }
 
   /** Writes staged changes and retries failed writes. The session has its own write policy. */
   async function flushRecords(): Promise<void> {
     for (const name of RECORD_NAMES) {
-      if (name !== 'session') await stores[name].flush();
+      if (name !== 'session') await stores[name].flushChanges();
     }
   }
 
@@ -94,14 +94,14 @@ export function createReconciler({ services, stores }: Context, controllers: Con
     services.background.setTimer(delayMs > 0 ? Math.ceil(delayMs) : OVERDUE_RETRY_MS, keepsCpuAwake);
   }
 
-  async function settle(): Promise<void> {
+  async function settleState(): Promise<void> {
     await runSteps({
       syncSession: sessionSync.syncSession,
       refreshClients: devices.refreshClientsIfDue,
       pollCounters: meter.pollIfDue,
       enforceLimits: limits.enforceLimits,
       stopAfterDisconnect: bluetoothTrigger.stopIfDue,
-      runOverdueSchedules: () => schedules.isAlarmOverdue() && refresh(),
+      runOverdueSchedules: () => schedules.isAlarmOverdue() && refreshState(),
       runDeferredRequest: toggle.runDeferredRequest,
       postWarnings: warnings.postDueWarnings,
       syncTethers: tethering.syncRequests,
@@ -117,5 +117,5 @@ export function createReconciler({ services, stores }: Context, controllers: Con
     setTimer();
   }
 
-  return { reconcile, refresh, settle };
+  return { reconcileState, refreshState, settleState };
 }

@@ -69,13 +69,13 @@ export function createSchedulesController(context: Context, toggle: ToggleContro
     if (dueAction === 'off') await toggle.turnOff('schedule');
     reportMissedRuns(missedRuns, now);
     // Written last: after a process kill, repeating a run is harmless and losing one is not.
-    await stores.schedules.update(() => schedules);
+    await stores.schedules.updateValue(() => schedules);
   }
 
   async function updateSchedules(
     updater: (schedules: Schedule[]) => Schedule[],
   ): Promise<ScheduleSaveResult> {
-    const isSaved = await stores.schedules.update(updater);
+    const isSaved = await stores.schedules.updateValue(updater);
     if (!isListUnreadable()) await setAlarm(stores.schedules.getValue(), clock.getTime());
     return isSaved ? 'saved' : 'storageFailed';
   }

@@ -70,7 +70,7 @@ export function createSessionController(context: Context, dependencies: Dependen
       .catch((): RequestResult => 'internalError')
       .then((errorCode) => {
         if (errorCode === null) return;
-        void context.dispatch('requestRefused', async () => {
+        void context.dispatchEvent('requestRefused', async () => {
           if (selectOpenSession(stores)?.id === sessionId) await onRefusal(errorCode);
         });
       });
@@ -88,7 +88,7 @@ export function createSessionController(context: Context, dependencies: Dependen
     observeRequest(hotspot.stop(), () => {
       // A refusal only brings the timeout forward, so that the hotspot is first checked to be still on.
       if (selectOpenSession(stores)?.state === 'stopping') {
-        sessionWriter.stage({ actionDeadlineElapsedMs: clock.getElapsedMs() });
+        sessionWriter.stageChange({ actionDeadlineElapsedMs: clock.getElapsedMs() });
       }
     });
   }
@@ -96,8 +96,8 @@ export function createSessionController(context: Context, dependencies: Dependen
   async function openSession(trigger: StartTrigger): Promise<Session> {
     const options = { id: services.random.createId(), trigger, limits: stores.limits.getValue() };
     const session = createSession({ ...options, bootCount: clock.getBootCount() }, getNow());
-    await sessionWriter.replace(session);
-    stores.status.stage((status) =>
+    await sessionWriter.replaceSession(session);
+    stores.status.stageChange((status) =>
       status.hasStartedBefore && !status.lastRefusal
         ? status
         : { ...status, hasStartedBefore: true, lastRefusal: null },
@@ -106,7 +106,7 @@ export function createSessionController(context: Context, dependencies: Dependen
   }
 
   async function closeSession(change: (session: Session) => Session): Promise<void> {
-    await sessionWriter.save(change);
+    await sessionWriter.saveChange(change);
     await history.finalizeSession();
   }
 
@@ -118,7 +118,7 @@ export function createSessionController(context: Context, dependencies: Dependen
 
   async function stopSession(reason: StopReason | null): Promise<void> {
     if (selectOpenSession(stores)?.state === 'starting') await watch.beginWatch('lateStart');
-    await sessionWriter.save({
+    await sessionWriter.saveChange({
       state: 'stopping',
       stopReason: reason,
       isRestarting: reason === null,
@@ -129,7 +129,7 @@ export function createSessionController(context: Context, dependencies: Dependen
   }
 
   async function startAgain(): Promise<void> {
-    await sessionWriter.save({
+    await sessionWriter.saveChange({
       state: 'starting',
       failedStopCount: 0,
       actionDeadlineElapsedMs: getConfirmationDeadline(),
@@ -158,8 +158,8 @@ export function createSessionController(context: Context, dependencies: Dependen
       actionDeadlineElapsedMs: clock.getElapsedMs() + getStopRetryDelayMs(failedStopCount),
     };
     // A retry is not a state change, so it waits for the periodic write.
-    if (session.state === 'error') sessionWriter.stage(change);
-    else await sessionWriter.save(change);
+    if (session.state === 'error') sessionWriter.stageChange(change);
+    else await sessionWriter.saveChange(change);
     await system.readCapabilities();
     requestStop();
     await notifications.postAlert(createStillOnAlert(session, session.stopReason));
@@ -179,7 +179,7 @@ export function createSessionController(context: Context, dependencies: Dependen
   }
 
   async function dismissError(): Promise<void> {
-    if (stores.session.getValue()?.endReason === 'error') await sessionWriter.save({ state: 'off' });
+    if (stores.session.getValue()?.endReason === 'error') await sessionWriter.saveChange({ state: 'off' });
   }
 
   return {

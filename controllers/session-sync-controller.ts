@@ -57,10 +57,10 @@ export function createSessionSyncController(
     if (session.startedElapsedMs === null) {
       const counters = await meter.readCounters();
       const now = getNow();
-      sessionWriter.stage((current) => beginMetering(current, counters, now));
+      sessionWriter.stageChange((current) => beginMetering(current, counters, now));
     }
     watch.endWatch();
-    await sessionWriter.save(
+    await sessionWriter.saveChange(
       session.state === 'starting' ? { state: 'on', isRestarting: false, actionDeadlineElapsedMs: null } : {},
     );
     await notifications.dismissAlert(MANUAL_START_ALERT_ID);
@@ -70,7 +70,7 @@ export function createSessionSyncController(
   /** The late confirmation of a start keeps that start's trigger, and a stop that was requested in the meantime. */
   async function adoptLateStart(previous: Session): Promise<void> {
     const session = await requests.openSession(previous.trigger);
-    sessionWriter.stage({ bluetoothAddresses: previous.bluetoothAddresses });
+    sessionWriter.stageChange({ bluetoothAddresses: previous.bluetoothAddresses });
     await confirmOn(session);
     const stopReason = stopReasonSchema.safeParse(previous.endReason).data;
     if (stopReason) await requests.stopSession(stopReason);

@@ -8,18 +8,18 @@ type SessionChange = Partial<Session> | ((session: Session) => Session);
 
 /** Writes the session on every state change, and its usage at most every 10 s. */
 export type SessionWriter = {
-  replace(session: Session): Promise<void>;
-  save(change: SessionChange): Promise<void>;
-  /** Changes the session in memory; the change is written with the next `save` or `saveUsageIfDue`. */
-  stage(change: SessionChange): void;
+  replaceSession(session: Session): Promise<void>;
+  saveChange(change: SessionChange): Promise<void>;
+  /** Changes the session in memory; the change is written with the next `saveChange` or `saveUsageIfDue`. */
+  stageChange(change: SessionChange): void;
   saveUsageIfDue(): Promise<void>;
 };
 
 export function createSessionWriter({ services, stores }: Context): SessionWriter {
   let writeElapsedMs = -Infinity;
 
-  function stage(change: SessionChange): void {
-    stores.session.stage((session) => {
+  function stageChange(change: SessionChange): void {
+    stores.session.stageChange((session) => {
       if (session === null) return null;
       return typeof change === 'function' ? change(session) : { ...session, ...change };
     });
@@ -27,21 +27,21 @@ export function createSessionWriter({ services, stores }: Context): SessionWrite
 
   async function writeSession(): Promise<void> {
     writeElapsedMs = services.clock.getElapsedMs();
-    await stores.session.flush();
+    await stores.session.flushChanges();
   }
 
   return {
-    stage,
-    replace(session) {
+    stageChange,
+    replaceSession(session) {
       // When an unreadable record is read at last, its open session continues instead of the one adopted meanwhile.
-      stores.session.stage((stored) => {
+      stores.session.stageChange((stored) => {
         const isSameRun = isSessionOpen(stored) && stored.bootCount === session.bootCount;
         return isSameRun && session.trigger === 'external' ? stored : session;
       });
       return writeSession();
     },
-    save(change) {
-      stage(change);
+    saveChange(change) {
+      stageChange(change);
       return writeSession();
     },
     async saveUsageIfDue() {

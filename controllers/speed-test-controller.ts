@@ -22,7 +22,7 @@ export type SpeedTestController = {
 };
 
 export function createSpeedTestController(
-  { services, stores, dispatch, logError }: Context,
+  { services, stores, dispatchEvent, logError }: Context,
   meter: MeterController,
 ): SpeedTestController {
   let cancelReason: CancelReason | null = null;
@@ -68,8 +68,8 @@ export function createSpeedTestController(
     };
     const values = { download: downloadMbps, upload: uploadMbps, latency: latencyMs };
     stores.speedTest.setState({ phase: null, values, result });
-    await dispatch('speedTestFinished', () =>
-      stores.speedResults.update((results) => [result, ...results].slice(0, MAX_SPEED_RESULT_COUNT)),
+    await dispatchEvent('speedTestFinished', () =>
+      stores.speedResults.updateValue((results) => [result, ...results].slice(0, MAX_SPEED_RESULT_COUNT)),
     );
   }
 

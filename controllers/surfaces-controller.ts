@@ -36,7 +36,7 @@ export type SurfacesController = {
   publishWidget(): Promise<boolean>;
   publishBluetoothTrigger(): Promise<void>;
   /** Android may have dropped or changed its copies, so the next publication sends everything. */
-  invalidate(): void;
+  invalidatePublishedValues(): void;
 };
 
 export function createSurfacesController(
@@ -49,7 +49,7 @@ export function createSurfacesController(
   let isServiceRefusalAlerted = false;
 
   /** A `send` that resolves to false is repeated by the next publication. */
-  async function publish<Value>(
+  async function publishValue<Value>(
     name: string,
     value: Value,
     send: (value: Value) => Promise<unknown>,
@@ -117,7 +117,7 @@ export function createSurfacesController(
     const alarm = getDeadlineAlarm();
     // Past a deadline that the app has not acted on, setting the alarm again would disarm the watchdog.
     if (alarm && alarm.deadlineElapsedMs <= clock.getElapsedMs()) return;
-    await publish('alarm', alarm, (value) => background.setDeadlineAlarm(value));
+    await publishValue('alarm', alarm, (value) => background.setDeadlineAlarm(value));
   }
 
   function getWidgetState(): WidgetState {
@@ -137,14 +137,15 @@ export function createSurfacesController(
     // The default settings would disable the receiver.
     if (stores.settings.getState().loadStatus === 'unreadable') return;
     const addresses = getBluetoothTriggerAddresses(stores.settings.getValue());
-    await publish('bluetooth', addresses, (value) => background.setBluetoothTriggerAddresses(value));
+    await publishValue('bluetooth', addresses, (value) => background.setBluetoothTriggerAddresses(value));
   }
 
   return {
-    publishForegroundService: () => publish('service', getOngoingNotification(), setForegroundService),
+    publishForegroundService: () => publishValue('service', getOngoingNotification(), setForegroundService),
     publishDeadlineAlarm,
-    publishWidget: () => publish('widget', getWidgetState(), (state) => background.setWidgetState(state)),
+    publishWidget: () =>
+      publishValue('widget', getWidgetState(), (state) => background.setWidgetState(state)),
     publishBluetoothTrigger,
-    invalidate: () => publishedValues.clear(),
+    invalidatePublishedValues: () => publishedValues.clear(),
   };
 }

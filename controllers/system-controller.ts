@@ -35,7 +35,7 @@ export function createSystemController({ services, stores, logError }: Context):
     const capabilities = await hotspot.getCapabilities();
     if (isEqualJson(capabilities, previous)) return;
     // Staged first and written after the alert: a process kill in between repeats the alert instead of losing it.
-    stores.status.stage((status) => ({ ...status, capabilities }));
+    stores.status.stageChange((status) => ({ ...status, capabilities }));
     if (capabilities.canToggleHotspot) await notifications.dismissAlert(CONTROL_LOST_ALERT_ID);
     else if (previous.canToggleHotspot && needsControl()) await notifications.postAlert(CONTROL_LOST_ALERT);
   }

@@ -15,7 +15,7 @@ async function routeHeadlessEvent(
   const { toggle, limits, watch, bluetoothTrigger } = controllers;
   switch (event.type) {
     case 'toggleRequested':
-      return toggle.toggle('widget');
+      return toggle.toggleHotspot('widget');
     case 'stopRequested':
       if (event.sessionId === null || event.sessionId === selectOpenSession(stores)?.id)
         await toggle.turnOff('user');
@@ -40,14 +40,14 @@ async function routeHeadlessEvent(
 export function createHeadlessDispatcher(
   context: Context,
   controllers: Controllers,
-  { reconcile }: Reconciler,
+  { reconcileState }: Reconciler,
 ): (event: HeadlessEvent) => void {
   const { clock } = context.services;
   let nextTapElapsedMs = 0;
 
-  async function dispatchEvent(event: HeadlessEvent): Promise<void> {
-    await context.dispatch(event.type, async () => {
-      await reconcile();
+  async function queueEvent(event: HeadlessEvent): Promise<void> {
+    await context.dispatchEvent(event.type, async () => {
+      await reconcileState();
       await routeHeadlessEvent(event, context, controllers);
       await controllers.schedules.runDueSchedules();
     });
@@ -55,38 +55,38 @@ export function createHeadlessDispatcher(
 
   /** A fast stop would let the second tap of a double tap start the hotspot again, so that tap only redraws. */
   async function dispatchTap(event: HeadlessEvent): Promise<void> {
-    if (clock.getElapsedMs() < nextTapElapsedMs) return dispatchEvent({ type: 'reconcileRequested' });
+    if (clock.getElapsedMs() < nextTapElapsedMs) return queueEvent({ type: 'reconcileRequested' });
     nextTapElapsedMs = Infinity;
-    await dispatchEvent(event);
+    await queueEvent(event);
     nextTapElapsedMs = clock.getElapsedMs() + DOUBLE_TAP_INTERVAL_MS;
   }
 
-  return (event) => void (event.type === 'toggleRequested' ? dispatchTap(event) : dispatchEvent(event));
+  return (event) => void (event.type === 'toggleRequested' ? dispatchTap(event) : queueEvent(event));
 }
 
 /** Queues the events of a running process. Settling reads the new state, so some handlers are empty. */
 export function subscribeToSystemEvents(
   context: Context,
   controllers: Controllers,
-  { reconcile, refresh }: Reconciler,
+  { reconcileState, refreshState }: Reconciler,
 ): void {
-  const { services, stores, dispatch } = context;
+  const { services, stores, dispatchEvent } = context;
   const { hotspot, lifecycle } = services;
   const { session, system, devices, speedTest } = controllers;
 
   hotspot.addListener('stateChanged', ({ errorCode }) =>
-    dispatch('stateChanged', () => errorCode && session.failStart(errorCode)),
+    dispatchEvent('stateChanged', () => errorCode && session.failStart(errorCode)),
   );
-  hotspot.addListener('clientsChanged', () => dispatch('clientsChanged', devices.invalidateClients));
-  hotspot.addListener('capabilitiesChanged', () => dispatch('capabilitiesChanged', reconcile));
-  hotspot.addListener('batteryChanged', () => dispatch('batteryChanged', system.readBattery));
-  hotspot.addListener('timerFired', () => dispatch('timerFired', () => undefined));
+  hotspot.addListener('clientsChanged', () => dispatchEvent('clientsChanged', devices.invalidateClients));
+  hotspot.addListener('capabilitiesChanged', () => dispatchEvent('capabilitiesChanged', reconcileState));
+  hotspot.addListener('batteryChanged', () => dispatchEvent('batteryChanged', system.readBattery));
+  hotspot.addListener('timerFired', () => dispatchEvent('timerFired', () => undefined));
 
   stores.system.setState({ isForeground: lifecycle.isForeground() });
   lifecycle.addForegroundListener((isForeground) => {
     stores.system.setState({ isForeground });
     // JavaScript timers stop in the background, so the test's own timeout would not fire.
     if (!isForeground) speedTest.cancelTest('backgrounded');
-    void dispatch('foregroundChanged', () => (isForeground ? refresh() : undefined));
+    void dispatchEvent('foregroundChanged', () => (isForeground ? refreshState() : undefined));
   });
 }

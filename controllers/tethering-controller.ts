@@ -13,7 +13,7 @@ export type TetheringController = {
   getWakeups(): Wakeup[];
 };
 
-export function createTetheringController({ services, stores, dispatch }: Context): TetheringController {
+export function createTetheringController({ services, stores, dispatchEvent }: Context): TetheringController {
   const { clock, hotspot } = services;
 
   function setRequest(kind: TetherKind, request: TetherRequest | null): void {
@@ -23,7 +23,7 @@ export function createTetheringController({ services, stores, dispatch }: Contex
   async function sendRequest(kind: TetherKind, request: TetherRequest): Promise<void> {
     const failure = await hotspot.setTether(kind, request.on).catch((): RequestResult => 'internalError');
     if (failure === null) return;
-    await dispatch('tetherRefused', () => {
+    await dispatchEvent('tetherRefused', () => {
       if (stores.tetherRequests.getState()[kind] === request) setRequest(kind, { ...request, failure });
     });
   }

@@ -19,7 +19,7 @@ import type { WatchController } from './watch-controller';
  * Callers reconcile with the system first.
  */
 export type ToggleController = {
-  toggle(trigger: 'app' | 'widget'): Promise<void>;
+  toggleHotspot(trigger: 'app' | 'widget'): Promise<void>;
   turnOn(trigger: StartTrigger): Promise<void>;
   turnOff(reason: StopReason): Promise<void>;
   /** Carries out a start that arrived during Stopping, or a stop that arrived without control, once it can. */
@@ -55,7 +55,7 @@ export function createToggleController(
 
   async function refuseStart(blocker: StartBlocker, trigger: StartTrigger): Promise<void> {
     const lastRefusal = { blocker, trigger, at: clock.getTime().toISOString() };
-    await stores.status.update((status) => ({ ...status, lastRefusal }));
+    await stores.status.updateValue((status) => ({ ...status, lastRefusal }));
     const { isNearbyDevicesLocation } = stores.system.getState().permissions;
     void postNotice(createRefusalNotice(trigger, describeStartBlocker(blocker, isNearbyDevicesLocation)));
   }
@@ -95,7 +95,7 @@ export function createToggleController(
     }
   }
 
-  async function toggle(trigger: 'app' | 'widget'): Promise<void> {
+  async function toggleHotspot(trigger: 'app' | 'widget'): Promise<void> {
     const openSession = selectOpenSession(stores);
     if (!openSession) return turnOn(trigger);
     if (openSession.state === 'starting' || openSession.state === 'stopping') return;
@@ -114,8 +114,8 @@ export function createToggleController(
   }
 
   function dismissRefusal(): void {
-    stores.status.stage((status) => ({ ...status, lastRefusal: null }));
+    stores.status.stageChange((status) => ({ ...status, lastRefusal: null }));
   }
 
-  return { toggle, turnOn, turnOff, runDeferredRequest, openSystemPage, dismissRefusal };
+  return { toggleHotspot, turnOn, turnOff, runDeferredRequest, openSystemPage, dismissRefusal };
 }

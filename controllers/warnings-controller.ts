@@ -47,7 +47,7 @@ export function createWarningsController(
   function postSessionWarning(session: Session, key: string, notice: NotificationContent): void {
     if (session.postedWarningKeys.includes(key)) return;
     void postRoutineNotice(context, notice);
-    sessionWriter.stage((current) => ({
+    sessionWriter.stageChange((current) => ({
       ...current,
       postedWarningKeys: [...current.postedWarningKeys, key],
     }));
@@ -58,7 +58,7 @@ export function createWarningsController(
     const planWarningKey = `${toLocalDate(cycle.start)}:${limits.planGb}`;
     if (stores.status.getValue().planWarningKey === planWarningKey) return;
     void postRoutineNotice(context, notice);
-    stores.status.stage((status) => ({ ...status, planWarningKey }));
+    stores.status.stageChange((status) => ({ ...status, planWarningKey }));
   }
 
   function postDueWarnings(): void {

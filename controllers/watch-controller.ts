@@ -22,11 +22,11 @@ export function createWatchController({ services, stores }: Context): WatchContr
       bootCount: clock.getBootCount(),
       endElapsedMs: clock.getElapsedMs() + WATCH_DURATION_MS,
     };
-    await stores.status.update((status) => ({ ...status, watch }));
+    await stores.status.updateValue((status) => ({ ...status, watch }));
   }
 
   function endWatch(): void {
-    stores.status.stage((status) => (status.watch ? { ...status, watch: null } : status));
+    stores.status.stageChange((status) => (status.watch ? { ...status, watch: null } : status));
   }
 
   function expireWatch(): void {

@@ -13,12 +13,12 @@ import { useRuntime } from './use-runtime';
 export function useStores<Selected>(selector: (stores: Stores) => Selected): Selected {
   const { stores } = useRuntime();
 
-  function subscribe(listener: () => void): () => void {
+  function subscribeToStores(listener: () => void): () => void {
     const unsubscribers = Object.values(stores).map((store) => store.subscribe(listener));
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
-  return useSyncExternalStore(subscribe, () => selector(stores));
+  return useSyncExternalStore(subscribeToStores, () => selector(stores));
 }
 
 /** A whole record. The session changes on every poll, so select its fields with `useStores` instead. */

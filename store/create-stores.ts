@@ -25,7 +25,7 @@ export type Stores = RecordStores & {
 export const RECORD_NAMES = Object.keys(RECORD_FORMATS) as RecordName[];
 
 export function reportProblem({ status }: Stores, problem: Problem): void {
-  status.stage((value) =>
+  status.stageChange((value) =>
     value.pendingProblems.includes(problem)
       ? value
       : { ...value, pendingProblems: [...value.pendingProblems, problem] },

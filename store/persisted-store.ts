@@ -14,15 +14,15 @@ type Updater<Value> = (value: Value) => Value;
 export type PersistedStore<Value> = Omit<StoreApi<PersistedState<Value>>, 'setState'> & {
   getValue(): Value;
   /** Reads the key, unless an earlier read succeeded. */
-  load(): Promise<void>;
+  loadValue(): Promise<void>;
   /** Changes the value in memory only. The next write includes the change. */
-  stage(updater: Updater<Value>): void;
+  stageChange(updater: Updater<Value>): void;
   /** Changes and writes the value. After a failed write the change stays in memory, and the result is false. */
-  update(updater: Updater<Value>): Promise<boolean>;
+  updateValue(updater: Updater<Value>): Promise<boolean>;
   /** Writes staged changes and retries a failed write. Reports only the first of consecutive failures. */
-  flush(): Promise<boolean>;
+  flushChanges(): Promise<boolean>;
   /** Replaces corrupt text with the salvaged value, after backing it up. */
-  repair(): Promise<void>;
+  repairValue(): Promise<void>;
 };
 
 export function createPersistedStore<Value>(
@@ -51,7 +51,7 @@ export function createPersistedStore<Value>(
     return { value, loadStatus: isIntact ? 'loaded' : 'corrupt' };
   }
 
-  async function load(): Promise<void> {
+  async function loadValue(): Promise<void> {
     if (!isUnread()) return;
     let text: string | null;
     try {
@@ -71,7 +71,7 @@ export function createPersistedStore<Value>(
     }
   }
 
-  function stage(updater: Updater<Value>): void {
+  function stageChange(updater: Updater<Value>): void {
     const previousValue = store.getState().value;
     const value = updater(previousValue);
     if (value === previousValue) return;
@@ -81,7 +81,7 @@ export function createPersistedStore<Value>(
   }
 
   async function writeValue(): Promise<boolean> {
-    await load();
+    await loadValue();
     if (isUnread()) return false;
     try {
       if (corruptText !== null) await storage.setItem(`${format.key}.backup`, corruptText);
@@ -96,7 +96,7 @@ export function createPersistedStore<Value>(
     }
   }
 
-  async function flush(): Promise<boolean> {
+  async function flushChanges(): Promise<boolean> {
     if (!hasUnwrittenChange) return true;
     const isWritten = await writeValue();
     if (!isWritten && !hasFailedWrite) reportProblem('writeFailed');
@@ -104,18 +104,26 @@ export function createPersistedStore<Value>(
     return isWritten;
   }
 
-  async function update(updater: Updater<Value>): Promise<boolean> {
-    await load();
+  async function updateValue(updater: Updater<Value>): Promise<boolean> {
+    await loadValue();
     const previousValue = store.getState().value;
-    stage(updater);
+    stageChange(updater);
     // A new change that fails is reported even when the previous write failed too.
     if (store.getState().value !== previousValue) hasFailedWrite = false;
-    return flush();
+    return flushChanges();
   }
 
-  async function repair(): Promise<void> {
+  async function repairValue(): Promise<void> {
     if (store.getState().loadStatus === 'corrupt') await writeValue();
   }
 
-  return { ...store, getValue: () => store.getState().value, load, stage, update, flush, repair };
+  return {
+    ...store,
+    getValue: () => store.getState().value,
+    loadValue,
+    stageChange,
+    updateValue,
+    flushChanges,
+    repairValue,
+  };
 }

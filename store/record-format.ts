@@ -5,7 +5,7 @@ export type RecordFormat<Value> = {
   key: string;
   defaultValue: Value;
   /** Returns what can be salvaged from `json`, and whether that is all of it. */
-  decode(json: unknown): { value: Value; isIntact: boolean };
+  decodeJson(json: unknown): { value: Value; isIntact: boolean };
 };
 
 export function createObjectFormat<Value>(
@@ -16,7 +16,7 @@ export function createObjectFormat<Value>(
   return {
     key,
     defaultValue,
-    decode(json) {
+    decodeJson(json) {
       const result = schema.safeParse(json);
       return { value: result.success ? result.data : defaultValue, isIntact: result.success };
     },
@@ -28,7 +28,7 @@ export function createListFormat<Item>(key: string, itemSchema: z.ZodType<Item>)
   return {
     key,
     defaultValue: [],
-    decode(json) {
+    decodeJson(json) {
       if (!Array.isArray(json)) return { value: [], isIntact: false };
       const value = json
         .map((item) => itemSchema.safeParse(item))
@@ -43,7 +43,7 @@ export function decodeText<Value>(
   text: string,
 ): { value: Value; isIntact: boolean } {
   try {
-    return format.decode(JSON.parse(text));
+    return format.decodeJson(JSON.parse(text));
   } catch {
     return { value: format.defaultValue, isIntact: false };
   }

@@ -28,7 +28,7 @@ export function DevicesScreen() {
 
   async function refreshList() {
     setIsRefreshing(true);
-    await commands.refresh();
+    await commands.refreshState();
     await commands.refreshClients();
     setIsRefreshing(false);
   }

@@ -22,7 +22,7 @@ export function TetheringScreen() {
 
   useFocusEffect(
     useCallback(() => {
-      void commands.refresh();
+      void commands.refreshState();
     }, [commands]),
   );
 

@@ -33,7 +33,7 @@ export function UsageScreen() {
           icons={['calendar-outline', 'alert-circle-outline', 'bar-chart-outline']}
           title="Usage couldn’t be read"
           message="Nothing has been deleted. If trying again doesn’t help, restart your phone."
-          action={{ label: 'Try again', onPress: commands.refresh }}
+          action={{ label: 'Try again', onPress: commands.refreshState }}
         />
       )}
     </Screen>

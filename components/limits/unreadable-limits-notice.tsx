@@ -24,7 +24,7 @@ export function UnreadableLimitsNotice() {
         severity="warning"
         title={TITLE}
         message="Until they can be read, the widget, schedules and Bluetooth won’t start the hotspot."
-        secondaryAction={{ label: 'Try again', onPress: commands.refresh }}
+        secondaryAction={{ label: 'Try again', onPress: commands.refreshState }}
       />
     );
   }

@@ -45,21 +45,21 @@ type PermissionPageProps = PageProps & {
 };
 
 export function PermissionPage({ name, onNext, ...stepProps }: PermissionPageProps) {
-  const { status, icon, title, reason, request } = usePermission(name);
+  const { status, icon, title, reason, requestPermission } = usePermission(name);
   const { leftIcon, rightIcon, actionLabel, note } = PAGE_CONTENTS[name];
   const isGranted = status === 'granted';
   const isAwaitingGrant = useRef(false);
 
-  // A grant on a settings page is known only when the app returns, long after `request` has resolved.
+  // A grant on a settings page is known only when the app returns, long after `requestPermission` has resolved.
   useEffect(() => {
     if (!isGranted || !isAwaitingGrant.current) return;
     isAwaitingGrant.current = false;
     onNext();
   }, [isGranted, onNext]);
 
-  function requestPermission() {
+  function allowPermission() {
     isAwaitingGrant.current = true;
-    void request();
+    void requestPermission();
   }
 
   function skipPermission() {
@@ -78,7 +78,7 @@ export function PermissionPage({ name, onNext, ...stepProps }: PermissionPagePro
           <Button label="Continue" onPress={onNext} />
         ) : (
           <>
-            <Button label={actionLabel} onPress={requestPermission} />
+            <Button label={actionLabel} onPress={allowPermission} />
             <Button label="Not now" variant="text" onPress={skipPermission} />
           </>
         )

@@ -17,7 +17,7 @@ type PermissionRowProps = {
 
 /** Renders nothing on a phone that does not have the permission. */
 export function PermissionRow({ name, isOptional = false }: PermissionRowProps) {
-  const { status, icon, label, title, reason, request, openSettings } = usePermission(name);
+  const { status, icon, label, title, reason, requestPermission, openSettings } = usePermission(name);
   const hasLargeText = useHasLargeText();
   if (status === 'notRequired') return null;
 
@@ -39,7 +39,7 @@ export function PermissionRow({ name, isOptional = false }: PermissionRowProps) 
       accessibilityLabel={title}
       variant={isOptional ? 'outline' : 'primary'}
       compact
-      onPress={request}
+      onPress={requestPermission}
     />
   );
 

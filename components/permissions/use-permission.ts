@@ -8,7 +8,7 @@ import { getPermissionText, type PermissionText } from './permission-text';
 type Permission = PermissionText & {
   status: PermissionStatus;
   /** Resolves when Android's prompt is answered, or when its settings page has opened. */
-  request(): Promise<void>;
+  requestPermission(): Promise<void>;
   openSettings(): Promise<void>;
 };
 
@@ -26,7 +26,7 @@ export function usePermission(name: PermissionName): Permission {
   return {
     ...getPermissionText(name, isLocation),
     status,
-    request: () => commands.requestPermission(name).catch(showSettingsError),
+    requestPermission: () => commands.requestPermission(name).catch(showSettingsError),
     openSettings: () => services.permissions.openPermissionSettings(name).catch(showSettingsError),
   };
 }

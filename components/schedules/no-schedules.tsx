@@ -17,7 +17,7 @@ export function NoSchedules({ onAdd }: NoSchedulesProps) {
         icons={['sunny-outline', 'help-outline', 'moon-outline']}
         title="Schedules couldn’t be read"
         message="They aren’t deleted, but they can’t run until Spotkeeper can read them."
-        action={{ label: 'Try again', icon: 'refresh-outline', onPress: () => void commands.refresh() }}
+        action={{ label: 'Try again', icon: 'refresh-outline', onPress: () => void commands.refreshState() }}
       />
     );
   }

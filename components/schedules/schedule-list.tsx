@@ -10,6 +10,7 @@ import { ScheduleRow, type ScheduleHandlers } from './schedule-row';
 
 /** In screen heights. Each row has its own gestures and animations, so the default of 21 mounts too many. */
 const WINDOW_SIZE = 5;
+const FIRST_PAINT_ROW_COUNT = 6;
 
 type ScheduleListProps = ScheduleHandlers & {
   schedules: Schedule[];
@@ -23,6 +24,7 @@ export function ScheduleList({ schedules, onEdit, onEnabledChange, onDelete }: S
     <FlatList
       data={sortSchedules(schedules)}
       keyExtractor={(schedule) => schedule.id}
+      initialNumToRender={FIRST_PAINT_ROW_COUNT}
       windowSize={WINDOW_SIZE}
       contentContainerClassName="gap-3 pb-4"
       ListHeaderComponent={

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -15,6 +16,7 @@ import { HistoryChart } from './history-chart';
 import { HistoryRow } from './history-row';
 
 const CHART_RESULT_COUNT = 12;
+const FIRST_PAINT_ROW_COUNT = 5;
 
 export function SpeedHistory() {
   const results = useRecord('speedResults');
@@ -54,10 +56,12 @@ type HistoryListProps = {
 function HistoryList({ results }: HistoryListProps) {
   const { uses24HourClock } = useClockFormat();
   const now = useNow(MS_PER_MINUTE).time;
+  // The rows below the first screenful are rendered after the tab has appeared.
+  const rowCount = useDeferredValue(MAX_SPEED_RESULT_COUNT, FIRST_PAINT_ROW_COUNT);
 
   return (
     <View className="gap-3 pb-1">
-      {results.map((result) => (
+      {results.slice(0, rowCount).map((result) => (
         <HistoryRow
           key={result.id}
           result={result}

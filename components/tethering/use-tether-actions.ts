@@ -22,6 +22,6 @@ export function useTetherActions(): Record<TetherAction, ButtonAction> {
   return {
     openSettings: { label: 'Open hotspot settings', icon: 'open-outline', onPress: openSettings },
     enableBluetooth,
-    allowBluetooth: { label: 'Allow Bluetooth', onPress: bluetoothPermission.request },
+    allowBluetooth: { label: 'Allow Bluetooth', onPress: bluetoothPermission.requestPermission },
   };
 }

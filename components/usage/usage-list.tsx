@@ -10,6 +10,8 @@ import { PlanCard } from './plan-card';
 import { EndedSessionRow, OpenSessionRow } from './session-row';
 import { selectConfirmedSession } from './usage-selectors';
 
+const FIRST_PAINT_ROW_COUNT = 3;
+
 /** The whole Usage screen scrolls as one list, so that its 200 sessions are virtualized. */
 export function UsageList() {
   const summaries = useRecord('sessionHistory');
@@ -19,6 +21,7 @@ export function UsageList() {
   return (
     <FlatList
       data={summaries}
+      initialNumToRender={FIRST_PAINT_ROW_COUNT}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <EndedSessionRow summary={item} today={today} />}
       contentContainerClassName="gap-2 px-4 pb-4"

@@ -48,8 +48,8 @@ export const END_REASON_LABELS: Record<EndReason, string> = {
 export type FailureCause = SystemErrorCode | 'timeout' | 'serviceRefused';
 
 export const SYSTEM_ERROR_MESSAGES: Record<FailureCause, string> = {
-  permissionDenied: 'Android doesn’t let Spotkeeper do this. Use the system settings instead.',
-  carrierRefused: 'Your carrier only allows sharing from the system settings.',
+  permissionDenied: 'Android doesn’t let Spotkeeper do this. Use its hotspot settings instead.',
+  carrierRefused: 'Your carrier only allows sharing from Android’s hotspot settings.',
   unsupported: 'This phone doesn’t support it.',
   noChannel: 'No Wi-Fi channel is free on this band. Try another band.',
   invalidConfig: 'Android rejected these hotspot settings. Try another band or security type.',

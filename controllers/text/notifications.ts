@@ -12,7 +12,7 @@ export const CONTROL_LOST_ALERT_ID = 'control-lost';
 export const SERVICE_REFUSED_ALERT_ID = 'service-refused';
 export const METERING_FAILED_ALERT_ID = 'metering-failed';
 
-const TAP_TO_TURN_OFF = 'Tap to turn it off in the system settings.';
+const TAP_TO_TURN_OFF = 'Tap to turn it off in Android’s hotspot settings.';
 
 const TRIGGER_SOURCES: Record<StartTrigger, string> = {
   app: 'Spotkeeper',
@@ -98,7 +98,7 @@ export function createManualStartAlert(trigger: StartTrigger): Alert {
   return {
     id: MANUAL_START_ALERT_ID,
     title: 'Turn on your hotspot',
-    body: `${causes[trigger] ?? 'Spotkeeper can’t do it for you right now.'} Tap to open the system settings.`,
+    body: `${causes[trigger] ?? 'Spotkeeper can’t do it for you right now.'} Tap to open Android’s hotspot settings.`,
     tapAction: 'openSystemPage',
   };
 }

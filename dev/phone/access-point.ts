@@ -26,7 +26,7 @@ export function createAccessPoint({ store, clock, host }: Platform): AccessPoint
 
   function scheduleTransition(delayMs: number, finish: () => void): void {
     transition?.cancel();
-    transition = clock.schedule(delayMs, finish);
+    transition = clock.scheduleTask(delayMs, finish);
   }
 
   function requestStart(): { result: RequestResult } | null {
@@ -44,7 +44,7 @@ export function createAccessPoint({ store, clock, host }: Platform): AccessPoint
     store.setState({ wifiState: 'changing' });
     scheduleTransition(state.startDelayMs, () => {
       // A missing channel fails only after the request was accepted.
-      if (startBehavior === 'noChannel') host.emit('stateChanged', { errorCode: startBehavior });
+      if (startBehavior === 'noChannel') host.emitEvent('stateChanged', { errorCode: startBehavior });
       setOn(startBehavior === 'confirm');
     });
     return { result: null };

@@ -31,12 +31,12 @@ export function createAlarmManager({ store, clock, host }: Platform, accessPoint
   }
 
   function scheduleAlarm(delayMs: number, fire: () => void): ScheduledTask {
-    return clock.schedule(delayMs + (isExact() ? 0 : INEXACT_ALARM_DELAY_MS), fire);
+    return clock.scheduleTask(delayMs + (isExact() ? 0 : INEXACT_ALARM_DELAY_MS), fire);
   }
 
   function runWatchdog({ stoppedNotice, stillOnAlert }: DeadlineAlarm): void {
     accessPoint.requestStop();
-    deadlineTask = clock.schedule(WATCHDOG_CONFIRMATION_MS, () => {
+    deadlineTask = clock.scheduleTask(WATCHDOG_CONFIRMATION_MS, () => {
       const state = store.getState();
       const notification: PostedNotification =
         state.wifiState === 'on'
@@ -49,7 +49,7 @@ export function createAlarmManager({ store, clock, host }: Platform, accessPoint
 
   function fireDeadlineAlarm(alarm: DeadlineAlarm): void {
     store.setState({ deadlineAlarm: null });
-    deadlineTask = clock.schedule(WATCHDOG_TIMEOUT_MS, () => runWatchdog(alarm));
+    deadlineTask = clock.scheduleTask(WATCHDOG_TIMEOUT_MS, () => runWatchdog(alarm));
     dispatchAlarmEvent({ type: 'deadlineReached', sessionId: alarm.sessionId });
   }
 

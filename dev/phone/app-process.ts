@@ -27,9 +27,9 @@ export type ProcessHost = {
   /** For an inexact alarm, a widget update or a Bluetooth broadcast: the task may run without the service. */
   dispatchUnexemptEvent(event: HeadlessEvent): void;
   addListener(name: EventName, listener: Listener): void;
-  emit(name: EventName, payload?: unknown): void;
+  emitEvent(name: EventName, payload?: unknown): void;
   /** Android restarts the sticky foreground service, if it was running. */
-  kill(): void;
+  killProcess(): void;
 };
 
 /** Service calls that a dead process would make: synchronous ones do nothing, and the others never return. */
@@ -87,7 +87,7 @@ export function createProcessHost({ store, clock, createServices, onCall, onKill
     return runtime;
   }
 
-  function emit(name: EventName, payload?: unknown): void {
+  function emitEvent(name: EventName, payload?: unknown): void {
     const { freezesCachedProcess, isJavaScriptHung } = store.getState();
     if (isJavaScriptHung) return;
     const isFrozen =
@@ -101,7 +101,7 @@ export function createProcessHost({ store, clock, createServices, onCall, onKill
   function setForeground(value: boolean): void {
     if (isForeground === value) return;
     isForeground = value;
-    emit('foregroundChanged', value);
+    emitEvent('foregroundChanged', value);
   }
 
   function dispatchHeadlessEvent(event: HeadlessEvent): void {
@@ -126,9 +126,11 @@ export function createProcessHost({ store, clock, createServices, onCall, onKill
     else void startOrThaw().handleHeadlessEvent(event);
   }
 
-  function kill(): void {
+  function killProcess(): void {
     if (isServiceRunning()) {
-      clock.schedule(SERVICE_RESTART_DELAY_MS, () => dispatchHeadlessEvent({ type: 'reconcileRequested' }));
+      clock.scheduleTask(SERVICE_RESTART_DELAY_MS, () =>
+        dispatchHeadlessEvent({ type: 'reconcileRequested' }),
+      );
     }
     processId += 1;
     runtime = null;
@@ -152,7 +154,7 @@ export function createProcessHost({ store, clock, createServices, onCall, onKill
     dispatchHeadlessEvent,
     dispatchUnexemptEvent,
     addListener: (name, listener) => listeners.push({ name, listener }),
-    emit,
-    kill,
+    emitEvent,
+    killProcess,
   };
 }

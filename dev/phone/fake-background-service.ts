@@ -21,10 +21,10 @@ export function createFakeBackgroundService(
     timerTask?.cancel();
     isWaitingForScreen = false;
     if (store.getState().isWakeLockHeld !== keepsCpuAwake) store.setState({ isWakeLockHeld: keepsCpuAwake });
-    timerTask = clock.schedule(delayMs, () => {
+    timerTask = clock.scheduleTask(delayMs, () => {
       // With the screen off and no wake lock, the CPU sleeps.
       isWaitingForScreen = !keepsCpuAwake && !store.getState().isScreenOn;
-      if (!isWaitingForScreen) host.emit('timerFired');
+      if (!isWaitingForScreen) host.emitEvent('timerFired');
     });
   }
 

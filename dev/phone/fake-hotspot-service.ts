@@ -66,7 +66,7 @@ export function createFakeHotspotService(platform: Platform, accessPoint: Access
     if (on && tether.unmetRequirement !== null) return 'serviceUnavailable';
     if (state.tetherBehavior === 'stall') return waitForever();
     if (state.tetherBehavior !== 'confirm') return state.tetherBehavior;
-    clock.schedule(TETHER_DELAY_MS, () => {
+    clock.scheduleTask(TETHER_DELAY_MS, () => {
       const otherKinds = store.getState().activeTethers.filter((other) => other !== kind);
       store.setState({ activeTethers: on ? [...otherKinds, kind] : otherKinds });
     });
@@ -82,7 +82,7 @@ export function createFakeHotspotService(platform: Platform, accessPoint: Access
       return getSystemState(store.getState());
     },
     getClients,
-    getDataCounters: async () => counters.read(),
+    getDataCounters: async () => counters.readCounters(),
     getBattery: async () => store.getState().battery,
     setTether,
     openTetherSettings: async () => openPage(platform, 'tetherSettings'),

@@ -42,14 +42,14 @@ export function createFakeSpeedTestService({ store, clock, counters }: Platform)
       };
       if ('reason' in outcome) {
         const delayMs = outcome.reason === 'timeout' ? SPEED_TEST_TIMEOUT_MS : FAILURE_DELAY_MS;
-        tasks.push(clock.schedule(delayMs, () => resolve({ failure: outcome })));
+        tasks.push(clock.scheduleTask(delayMs, () => resolve({ failure: outcome })));
         return;
       }
       const events = createProgressEvents(outcome);
       const stepMs = Math.floor(outcome.durationMs / (events.length + 1));
       tasks.push(
-        ...events.map((event, index) => clock.schedule(stepMs * (index + 1), () => onProgress(event))),
-        clock.schedule(outcome.durationMs, () => {
+        ...events.map((event, index) => clock.scheduleTask(stepMs * (index + 1), () => onProgress(event))),
+        clock.scheduleTask(outcome.durationMs, () => {
           if (upstream === 'cellular') counters.addBytes(outcome.transferredBytes);
           resolve({ measurement: outcome });
         }),

@@ -9,12 +9,12 @@ const MAX_LAG_MS = 60_000;
 
 export type MobileCounters = {
   /** What Android reports, `counterLagMs` late. */
-  read(): Record<string, number>;
+  readCounters(): Record<string, number>;
   /** The bytes that have really crossed the mobile network since the simulation began. */
   getTotalBytes(): number;
   addBytes(bytes: number): void;
   /** Restarts the reported counter at `bytes`, as a modem restart does. */
-  reset(bytes: number): void;
+  resetCounter(bytes: number): void;
 };
 
 /** Total bytes as a piecewise linear function of monotonic time. */
@@ -23,7 +23,7 @@ type Segment = { startMs: number; startBytes: number; bytesPerMs: number };
 export function createMobileCounters(
   store: StoreApi<PhoneState>,
   clock: VirtualClock,
-): MobileCounters & { restart(): void } {
+): MobileCounters & { resetAfterReboot(): void } {
   let segments: Segment[] = [{ startMs: clock.getElapsedMs(), startBytes: 0, bytesPerMs: getBytesPerMs() }];
   let counterOffset = INITIAL_COUNTER_BYTES;
 
@@ -55,18 +55,18 @@ export function createMobileCounters(
   });
 
   return {
-    read(): Record<string, number> {
+    readCounters(): Record<string, number> {
       const { areCountersUnavailable, upstream } = store.getState();
       if (areCountersUnavailable) return { rmnet_data0: -1 };
       return upstream === 'cellular' ? { rmnet_data0: counterOffset + getLaggedBytes() } : {};
     },
     getTotalBytes: () => getBytesAt(clock.getElapsedMs()),
     addBytes,
-    reset(bytes) {
+    resetCounter(bytes) {
       counterOffset = bytes - getLaggedBytes();
     },
     /** Follows a restart of the clock, with the hotspot off. */
-    restart() {
+    resetAfterReboot() {
       const startBytes = segments.at(-1)?.startBytes ?? 0;
       segments = [{ startMs: 0, startBytes, bytesPerMs: 0 }];
       counterOffset = 1000 - startBytes;

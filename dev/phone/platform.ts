@@ -14,7 +14,7 @@ export type Platform = {
 };
 
 export function waitForVirtualTime(clock: VirtualClock, delayMs: number): Promise<void> {
-  return new Promise((resolve) => clock.schedule(delayMs, resolve));
+  return new Promise((resolve) => clock.scheduleTask(delayMs, resolve));
 }
 
 export function openPage({ store }: Platform, page: string): void {

@@ -39,7 +39,7 @@ export type SimulatedPhone = PhoneRecords & {
   /** `listener` runs before each service call, with a name such as `storage.setItem`. It may kill the process. */
   addCallListener(listener: (name: string) => void): void;
 
-  update(changes: Partial<PhoneState>): Promise<void>;
+  updateState(changes: Partial<PhoneState>): Promise<void>;
   advanceTime(durationMs: number): Promise<void>;
   setWallClock(time: Date): Promise<void>;
   /** Turns the hotspot on or off outside the app. */
@@ -50,7 +50,7 @@ export type SimulatedPhone = PhoneRecords & {
   leaveApp(): Promise<void>;
   killProcess(): void;
   /** Shizuku does not survive a reboot. */
-  reboot(downtimeMs?: number): Promise<void>;
+  rebootPhone(downtimeMs?: number): Promise<void>;
   dispatchHeadlessEvent(event: HeadlessEvent): Promise<void>;
 
   tapWidget(): Promise<void>;
@@ -99,7 +99,7 @@ export function createSimulatedPhone({ startTime, state, records = {} }: PhoneOp
   ): (...parameters: Parameters) => Promise<Result> {
     return async (...parameters) => {
       const result = action(...parameters);
-      await clock.advance(0);
+      await clock.advanceTime(0);
       return result;
     };
   }
@@ -158,8 +158,8 @@ export function createSimulatedPhone({ startTime, state, records = {} }: PhoneOp
     });
   }
 
-  function reboot(downtimeMs = 60_000): void {
-    host.kill();
+  function rebootPhone(downtimeMs = 60_000): void {
+    host.killProcess();
     store.setState(({ shizukuStatus }) => ({
       shizukuStatus: shizukuStatus === 'notInstalled' ? shizukuStatus : 'notRunning',
       wifiState: 'off',
@@ -171,8 +171,8 @@ export function createSimulatedPhone({ startTime, state, records = {} }: PhoneOp
       deadlineAlarm: null,
       scheduleAlarmEpochMs: null,
     }));
-    clock.restart(downtimeMs);
-    counters.restart();
+    clock.beginBoot(downtimeMs);
+    counters.resetAfterReboot();
     host.dispatchHeadlessEvent({ type: 'reconcileRequested' });
   }
 
@@ -191,15 +191,15 @@ export function createSimulatedPhone({ startTime, state, records = {} }: PhoneOp
     getState: store.getState,
     getRuntime: host.getRuntime,
     addCallListener: (listener) => callListeners.push(listener),
-    update: createAction((changes: Partial<PhoneState>) => store.setState(changes)),
-    advanceTime: clock.advance,
+    updateState: createAction((changes: Partial<PhoneState>) => store.setState(changes)),
+    advanceTime: clock.advanceTime,
     setWallClock: createAction(setWallClock),
     setHotspotOn: createAction(accessPoint.setOn),
     setBluetoothConnected: createAction(setBluetoothConnected),
     openApp: createAction(host.bringToForeground),
     leaveApp: createAction(host.sendToBackground),
-    killProcess: host.kill,
-    reboot: createAction(reboot),
+    killProcess: host.killProcess,
+    rebootPhone: createAction(rebootPhone),
     dispatchHeadlessEvent: createAction(host.dispatchHeadlessEvent),
     tapWidget: createAction(tapWidget),
     tapTile: createAction(tapTile),

@@ -16,22 +16,22 @@ export function broadcastStateChanges({ store, host }: Platform): void {
       return !isEqualJson(select(state), select(previous));
     }
 
-    if (hasChanged(getSystemState)) host.emit('stateChanged', { errorCode: null });
+    if (hasChanged(getSystemState)) host.emitEvent('stateChanged', { errorCode: null });
     if (
       hasChanged(({ shizukuStatus, hasRememberedCarrierRefusal }) => [
         shizukuStatus,
         hasRememberedCarrierRefusal,
       ])
     ) {
-      host.emit('capabilitiesChanged');
+      host.emitEvent('capabilitiesChanged');
     }
     if (hasChanged(getConnectedClients) && getCapabilities(state).canReadMacAddresses)
-      host.emit('clientsChanged');
+      host.emitEvent('clientsChanged');
     const isBatteryReported =
       state.ongoingNotification !== null
         ? hasChanged(({ battery }) => battery)
         : host.isForeground() && hasChanged(({ battery }) => battery.isCharging);
-    if (isBatteryReported) host.emit('batteryChanged');
+    if (isBatteryReported) host.emitEvent('batteryChanged');
 
     const isAlarmGrant =
       getPermissions(previous).exactAlarms === 'denied' && getPermissions(state).exactAlarms === 'granted';

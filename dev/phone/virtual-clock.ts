@@ -7,10 +7,10 @@ export type VirtualClock = {
   /** Changes the wall clock only. */
   setTime(time: Date): void;
   /** Starts a new boot: monotonic time restarts and every scheduled task is dropped. */
-  restart(downtimeMs: number): void;
-  schedule(delayMs: number, run: () => void): ScheduledTask;
+  beginBoot(downtimeMs: number): void;
+  scheduleTask(delayMs: number, run: () => void): ScheduledTask;
   /** Runs the tasks that come due, in order, and lets the app finish reacting to each. */
-  advance(durationMs: number): Promise<void>;
+  advanceTime(durationMs: number): Promise<void>;
 };
 
 const BOOT_DURATION_MS = 30_000;
@@ -57,18 +57,18 @@ export function createVirtualClock(startTime: Date): VirtualClock {
     setTime(time) {
       bootTimeMs = time.getTime() - elapsedMs;
     },
-    restart(downtimeMs) {
+    beginBoot(downtimeMs) {
       bootTimeMs += elapsedMs + downtimeMs - BOOT_DURATION_MS;
       elapsedMs = BOOT_DURATION_MS;
       bootCount += 1;
       tasks.clear();
     },
-    schedule(delayMs, run) {
+    scheduleTask(delayMs, run) {
       const task = { dueMs: elapsedMs + Math.max(0, delayMs), run };
       tasks.add(task);
       return { cancel: () => tasks.delete(task) };
     },
-    advance(durationMs) {
+    advanceTime(durationMs) {
       latestAdvance = latestAdvance.then(() => runUntil(elapsedMs + durationMs));
       return latestAdvance;
     },

@@ -24,10 +24,10 @@ export function createHomeScenario({ state, records, limits, ...scenario }: Scen
 function createSharingSteps(minuteCount: number, usedMb: number) {
   return async (phone: SimulatedPhone): Promise<void> => {
     const { clients } = phone.getState();
-    await phone.update({ clients: [] });
+    await phone.updateState({ clients: [] });
     await startSharing(phone);
     await phone.advanceTime(minuteCount * MS_PER_MINUTE - MAX_POLL_INTERVAL_MS);
-    await phone.update({ clients });
+    await phone.updateState({ clients });
     phone.counters.addBytes(usedMb * BYTES_PER_MB);
     await phone.advanceTime(MAX_POLL_INTERVAL_MS);
   };
@@ -84,7 +84,7 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
     state: { widgetCount: 1, battery: { percent: 17, isCharging: false } },
     async prepare(phone) {
       await phone.dispatchHeadlessEvent({ type: 'toggleRequested' });
-      await phone.update({ battery: { percent: 80, isCharging: false } });
+      await phone.updateState({ battery: { percent: 80, isCharging: false } });
       await phone.advanceTime(90 * MS_PER_MINUTE);
     },
   }),

@@ -6,9 +6,9 @@ import { SpeedTestError } from './speed-test-error';
 
 export type SpeedTestHttpClient = {
   /** Reports the cumulative byte count, and aborts the request and resolves once `onBytes` returns `'stop'`. */
-  download(byteCount: number, onBytes?: (receivedBytes: number) => 'continue' | 'stop'): Promise<void>;
+  downloadBytes(byteCount: number, onBytes?: (receivedBytes: number) => 'continue' | 'stop'): Promise<void>;
   /** Resolves when the server has answered, which is after it has received the last byte. */
-  upload(payload: ArrayBuffer): Promise<void>;
+  uploadPayload(payload: ArrayBuffer): Promise<void>;
 };
 
 type HttpClientOptions = {
@@ -63,7 +63,7 @@ export function createHttpClient({ baseUrl, signal, onActivity }: HttpClientOpti
   });
 
   // XMLHttpRequest with a blob keeps the body in native code; every other way copies it into JavaScript.
-  const download: SpeedTestHttpClient['download'] = async (byteCount, onBytes) => {
+  const downloadBytes: SpeedTestHttpClient['downloadBytes'] = async (byteCount, onBytes) => {
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
     let observedRequest: XMLHttpRequest | null = null;
@@ -110,7 +110,7 @@ export function createHttpClient({ baseUrl, signal, onActivity }: HttpClientOpti
   };
 
   // The global fetch is Expo's. React Native's XMLHttpRequest writes a request body one byte per call.
-  const upload: SpeedTestHttpClient['upload'] = async (payload) => {
+  const uploadPayload: SpeedTestHttpClient['uploadPayload'] = async (payload) => {
     const { status, data } = await client.post<string>('/__up', payload, {
       adapter: 'fetch',
       env: FETCH_ENV,
@@ -126,5 +126,5 @@ export function createHttpClient({ baseUrl, signal, onActivity }: HttpClientOpti
     onActivity();
   };
 
-  return { download, upload };
+  return { downloadBytes, uploadPayload };
 }

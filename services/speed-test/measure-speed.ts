@@ -35,10 +35,10 @@ async function warmUpConnection(sendEmptyRequest: () => Promise<void>): Promise<
 }
 
 async function measureDownload(client: SpeedTestHttpClient, report: ReportValue): Promise<TransferResult> {
-  const roundTripMs = await warmUpConnection(() => client.download(0));
+  const roundTripMs = await warmUpConnection(() => client.downloadBytes(0));
   const samples = [ORIGIN_SAMPLE];
   const startTime = performance.now();
-  await client.download(DOWNLOAD_REQUEST_BYTES, (bytes) => {
+  await client.downloadBytes(DOWNLOAD_REQUEST_BYTES, (bytes) => {
     samples.push({ timeMs: performance.now() - startTime, bytes });
     const estimate = estimateDownloadRate(samples, roundTripMs);
     report(estimate.mbps);
@@ -50,12 +50,12 @@ async function measureDownload(client: SpeedTestHttpClient, report: ReportValue)
 /** Times whole requests, because upload progress events count writes to the socket buffer. */
 async function measureUpload(client: SpeedTestHttpClient, report: ReportValue): Promise<TransferResult> {
   const createPayload = createPayloadFactory();
-  const roundTripMs = await warmUpConnection(() => client.upload(createPayload(0)));
+  const roundTripMs = await warmUpConnection(() => client.uploadPayload(createPayload(0)));
   let samples = [ORIGIN_SAMPLE];
   let byteCount = getNextUploadBytes(samples, roundTripMs);
   while (byteCount !== null) {
     const payload = createPayload(byteCount);
-    const transferMs = Math.max((await timeRequest(() => client.upload(payload))) - roundTripMs, 0);
+    const transferMs = Math.max((await timeRequest(() => client.uploadPayload(payload))) - roundTripMs, 0);
     samples = appendRequest(samples, { timeMs: transferMs, bytes: byteCount });
     const estimate = estimateUploadRate(samples, roundTripMs);
     report(estimate.mbps);
@@ -69,7 +69,7 @@ async function measureLatency(client: SpeedTestHttpClient, report: ReportValue):
   const roundTrips: number[] = [];
   const getLatencyMs = () => Math.round(getMedian(roundTrips));
   while (roundTrips.length < LATENCY_REQUEST_COUNT) {
-    roundTrips.push(await timeRequest(() => client.upload(new ArrayBuffer(0))));
+    roundTrips.push(await timeRequest(() => client.uploadPayload(new ArrayBuffer(0))));
     report(getLatencyMs());
   }
   return getLatencyMs();

@@ -19,7 +19,7 @@ async function startWithOneMinuteTimer(mode) {
 async function runHeadlessWithRestart(phone) {
   screen.unmount();
   await phone.leaveApp();
-  await phone.update({ isScreenOn: false });
+  await phone.updateState({ isScreenOn: false });
   await phone.advanceTime(30 * SECOND_MS);
   phone.killProcess();
   await phone.advanceTime(29 * SECOND_MS);

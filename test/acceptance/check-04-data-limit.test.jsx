@@ -16,7 +16,7 @@ async function download60MbWith50MbLimit(mode) {
   await pressControl(phone, '50 MB', 'radio');
   await pressControl(phone, 'Save');
   await turnHotspotOn(phone);
-  await performAction(phone, () => phone.update({ trafficMbps: DOWNLOAD_MBPS }));
+  await performAction(phone, () => phone.updateState({ trafficMbps: DOWNLOAD_MBPS }));
   await advanceTime(phone, DOWNLOAD_DURATION_MS);
   return phone;
 }

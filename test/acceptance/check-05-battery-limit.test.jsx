@@ -24,7 +24,7 @@ async function drainFrom21To20Percent(mode) {
   await advanceTime(phone, MINUTE_MS);
   expect(phone.getState()).toMatchObject({ wifiState: 'on', notifications: [] });
 
-  await performAction(phone, () => phone.update({ battery: { percent: 20, isCharging: false } }));
+  await performAction(phone, () => phone.updateState({ battery: { percent: 20, isCharging: false } }));
   await waitForStop(phone);
   return phone;
 }

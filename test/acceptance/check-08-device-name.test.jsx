@@ -10,7 +10,7 @@ const RECONNECTED_LAPTOP = { ...LAPTOP, mac: LAPTOP.mac.toLowerCase(), ip: '192.
 async function connectLaptop(mode) {
   const phone = setUpPhone({ mode });
   await startSharing(phone);
-  await phone.update({ clients: [LAPTOP] });
+  await phone.updateState({ clients: [LAPTOP] });
   await renderApp(phone, 'Devices');
   await advanceTime(phone, 5 * SECOND_MS);
   return phone;
@@ -20,7 +20,7 @@ async function renameAndDisconnectLaptop(phone) {
   await performAction(phone, () => fireEvent.press(screen.getByText('Unnamed')));
   await enterText(phone, 'Name', 'Work laptop');
   await pressControl(phone, 'Save');
-  await performAction(phone, () => phone.update({ clients: [] }));
+  await performAction(phone, () => phone.updateState({ clients: [] }));
   expect(screen.getByText('No devices connected yet')).toBeOnTheScreen();
 }
 
@@ -28,7 +28,7 @@ test('check 8: a name persists when the laptop reconnects in privileged mode', a
   const phone = await connectLaptop('privileged');
   await renameAndDisconnectLaptop(phone);
 
-  await performAction(phone, () => phone.update({ clients: [RECONNECTED_LAPTOP] }));
+  await performAction(phone, () => phone.updateState({ clients: [RECONNECTED_LAPTOP] }));
 
   expect(screen.getByText('Work laptop')).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ test('check 8: a name persists across a process restart and a new session in pri
   phone.killProcess();
 
   await startSharing(phone);
-  await phone.update({ clients: [RECONNECTED_LAPTOP] });
+  await phone.updateState({ clients: [RECONNECTED_LAPTOP] });
   await renderApp(phone, 'Devices');
 
   expect(screen.getByText('Work laptop')).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { SECOND_MS, setUpPhone, TOGGLING_MODES } from '../support/phone';
 /** No screen is ever mounted, the process is dead at the tap, and Shizuku's binder takes 3 s. */
 async function addAndTapWidget(mode, records) {
   const phone = setUpPhone({ mode, records, state: { binderDelayMs: 3 * SECOND_MS } });
-  await phone.update({ widgetCount: 1 });
+  await phone.updateState({ widgetCount: 1 });
   await phone.advanceTime(5 * SECOND_MS);
   phone.killProcess();
   await phone.tapWidget();

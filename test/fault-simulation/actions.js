@@ -31,7 +31,7 @@ const storageKeysArbitrary = fc.constantFrom(
 );
 
 function updatePhone(field, arbitrary, weight = 1) {
-  return { weight, arbitrary, run: (model, value) => model.phone.update({ [field]: value }) };
+  return { weight, arbitrary, run: (model, value) => model.phone.updateState({ [field]: value }) };
 }
 
 function defineAction(weight, arbitrary, run) {
@@ -125,7 +125,7 @@ const ACTIONS = {
   setUnreadableKeys: updatePhone('unreadableKeys', storageKeysArbitrary),
   setUnwritableKeys: updatePhone('unwritableKeys', storageKeysArbitrary),
   resetCounters: defineAction(1, noValue, (model) => {
-    model.phone.counters.reset(MB);
+    model.phone.counters.resetCounter(MB);
     model.invalidateByteBaseline();
   }),
   killProcess: defineAction(2, noValue, (model) => model.killProcess()),
@@ -141,7 +141,7 @@ const ACTIONS = {
   ),
   reboot: defineAction(1, noValue, (model) => {
     model.killProcess();
-    return model.phone.reboot();
+    return model.phone.rebootPhone();
   }),
   shiftClock: defineAction(1, fc.constantFrom(-1500, -10, 10, 900), ({ phone }, minutes) =>
     phone.setWallClock(new Date(phone.clock.getTime().getTime() + minutes * MINUTE_MS)),

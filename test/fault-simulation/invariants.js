@@ -101,7 +101,7 @@ function checkStopNotices({ phone, sessions, violations, hasHadStorageFault }) {
 /** Nothing that was saved is lost: a new process reads it back. */
 async function checkSavedData(model) {
   const { phone, violations } = model;
-  await phone.update({ unreadableKeys: [], unwritableKeys: [] });
+  await phone.updateState({ unreadableKeys: [], unwritableKeys: [] });
   model.killProcess();
   const { stores } = await phone.openApp();
   await phone.advanceTime(6 * SECOND_MS);
@@ -126,7 +126,7 @@ async function checkSavedData(model) {
 /** Lets events settle, then adds every breach to `model.violations`. */
 export async function checkInvariants(model) {
   model.killCountdown = null;
-  await model.phone.update({ noticeDelayMs: 0 });
+  await model.phone.updateState({ noticeDelayMs: 0 });
   await checkLimits(model);
   await checkShownState(model);
   checkStopNotices(model);

@@ -47,7 +47,7 @@ export function createModel({ mode, limits, freezesCachedProcess, binderDelayMs 
       phone.killProcess();
     },
     async runCommand(name, parameters, onResult) {
-      await phone.update({ isScreenOn: true });
+      await phone.updateState({ isScreenOn: true });
       const runtime = await phone.openApp();
       void runtime.commands[name](...parameters).then(onResult);
       await phone.advanceTime(0);

@@ -90,7 +90,7 @@ test('the module defines exactly the declared events', () => {
 
 test('every module event is emitted', () => {
   const [body] = findAll(kotlinText, /enum class ModuleEvent\(.*\{([^}]*)\}/g);
-  const emittedConstants = new Set(findAll(kotlinText, /emit\(ModuleEvent\.(\w+)/g));
+  const emittedConstants = new Set(findAll(kotlinText, /emitEvent\(ModuleEvent\.(\w+)/g));
   expect(emittedConstants).toEqual(new Set(findAll(body, /(\w+)\(/g)));
 });
 

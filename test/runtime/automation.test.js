@@ -17,7 +17,7 @@ describe.each(CONTROL_MODES)('the idle shut-off in %s mode, with no screen', (mo
     const phone = setUpPhone({ mode, state, limits: { idleEnabled: true, idleMinutes: 5 } });
     await startSharing(phone);
     await phone.leaveApp();
-    await phone.update({ isScreenOn: false });
+    await phone.updateState({ isScreenOn: false });
     return phone;
   }
 
@@ -37,10 +37,10 @@ describe.each(CONTROL_MODES)('the idle shut-off in %s mode, with no screen', (mo
   test('counts again from zero after a device has left', async () => {
     const phone = await startIdleSession({});
     await phone.advanceTime(3 * MINUTE_MS);
-    await phone.update({ clients: [LAPTOP] });
+    await phone.updateState({ clients: [LAPTOP] });
     await phone.advanceTime(2 * MINUTE_MS);
 
-    await phone.update({ clients: [] });
+    await phone.updateState({ clients: [] });
     await phone.advanceTime(4 * MINUTE_MS);
 
     expect(phone.notificationLog).toEqual([]);
@@ -207,7 +207,7 @@ describe.each(CONTROL_MODES)('monitoring in %s mode', (mode) => {
   test('resumes after a reboot', async () => {
     const phone = await leaveMonitoringOn();
 
-    await phone.reboot();
+    await phone.rebootPhone();
     await phone.advanceTime(5 * SECOND_MS);
 
     expect(phone.getState().ongoingNotification).toMatchObject({ title: 'Watching for your hotspot' });

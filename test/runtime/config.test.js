@@ -60,7 +60,7 @@ test('gaining full control after a first start adopts the phone’s configuratio
   await startSharing(phone);
   await phone.setHotspotOn(false);
 
-  await phone.update({ shizukuStatus: 'ready' });
+  await phone.updateState({ shizukuStatus: 'ready' });
   await startSharing(phone);
 
   expect(phone.getState().systemConfig).toEqual(FACTORY_CONFIG);
@@ -79,7 +79,7 @@ test('a save that the system refuses changes nothing', async () => {
   const phone = setUpPhone();
   await startSharing(phone);
   const config = getRecord(phone, 'config');
-  await phone.update({ configWriteError: 'invalidConfig' });
+  await phone.updateState({ configWriteError: 'invalidConfig' });
 
   const result = await runCommand(phone, 'saveConfig', SAMPLE_CONFIG);
   await phone.advanceTime(SECOND_MS);

@@ -88,9 +88,9 @@ describe('in manual mode', () => {
   test('an alert is withdrawn when its limit no longer holds', async () => {
     const phone = setUpPhone({ mode: 'manual', limits: { batteryEnabled: true } });
     await startSharing(phone);
-    await phone.update({ battery: { percent: 20, isCharging: false } });
+    await phone.updateState({ battery: { percent: 20, isCharging: false } });
 
-    await phone.update({ battery: { percent: 20, isCharging: true } });
+    await phone.updateState({ battery: { percent: 20, isCharging: true } });
 
     expect(phone.notificationLog).toHaveLength(1);
     expect(phone.getState().notifications).toEqual([]);
@@ -102,7 +102,7 @@ describe('when Shizuku dies', () => {
     const phone = setUpPhone(setup);
     await startSharing(phone);
     await phone.leaveApp();
-    await phone.update({ shizukuStatus: 'notRunning' });
+    await phone.updateState({ shizukuStatus: 'notRunning' });
     return phone;
   }
 
@@ -130,7 +130,7 @@ describe('when Shizuku dies', () => {
     const phone = await loseShizuku({ limits: ONE_MINUTE_TIMER });
     await phone.advanceTime(90 * SECOND_MS);
 
-    await phone.update({ shizukuStatus: 'ready' });
+    await phone.updateState({ shizukuStatus: 'ready' });
     await phone.advanceTime(SECOND_MS);
 
     expect(getNotificationTexts(phone)).toEqual(['Hotspot turned off: Your 1 min timer ended.']);

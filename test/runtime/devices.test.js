@@ -30,7 +30,7 @@ describe('the client list', () => {
   test('follows the system’s events in privileged mode', async () => {
     const phone = await setUpSharingPhone();
 
-    await phone.update({ clients: [LAPTOP, GUEST_PHONE] });
+    await phone.updateState({ clients: [LAPTOP, GUEST_PHONE] });
 
     expect(getClientCount(phone)).toBe(2);
   });
@@ -44,7 +44,7 @@ describe('the client list', () => {
   test('falls back to IP addresses when Shizuku dies', async () => {
     const phone = await setUpSharingPhone();
 
-    await phone.update({ shizukuStatus: 'notRunning' });
+    await phone.updateState({ shizukuStatus: 'notRunning' });
     await phone.advanceTime(PROBE_WAIT_MS);
 
     expect(getClientList(phone).clients).toMatchObject([{ mac: null }]);
@@ -165,10 +165,10 @@ describe('the probe', () => {
   test('does not present a result from before a long sleep as current', async () => {
     const phone = await setUpSharingPhone({ mode: 'standard', state: { widgetCount: 1 } });
     await phone.leaveApp();
-    await phone.update({ isScreenOn: false });
+    await phone.updateState({ isScreenOn: false });
     await phone.advanceTime(60 * MINUTE_MS);
 
-    await phone.update({ isScreenOn: true });
+    await phone.updateState({ isScreenOn: true });
 
     expect(getClientCount(phone)).toBeNull();
   });
@@ -177,7 +177,7 @@ describe('the probe', () => {
 describe('blocking', () => {
   test('keeps the devices that were blocked in the system settings', async () => {
     const phone = await setUpSharingPhone();
-    await phone.update({ blockedMacs: [GUEST_PHONE.mac] });
+    await phone.updateState({ blockedMacs: [GUEST_PHONE.mac] });
 
     await runCommand(phone, 'setDeviceBlocked', LAPTOP_MAC, true);
 
@@ -186,7 +186,7 @@ describe('blocking', () => {
 
   test('fails once Shizuku has died', async () => {
     const phone = await setUpSharingPhone();
-    await phone.update({ shizukuStatus: 'notRunning' });
+    await phone.updateState({ shizukuStatus: 'notRunning' });
 
     expect(await runCommand(phone, 'setDeviceBlocked', LAPTOP_MAC, true)).toBe('serviceUnavailable');
   });

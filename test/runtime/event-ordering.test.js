@@ -35,7 +35,7 @@ function killBeforeCall(phone, callName) {
 
 /** A kill after which Android does not restart the service. */
 async function forceStop(phone) {
-  await phone.update({ ongoingNotification: null });
+  await phone.updateState({ ongoingNotification: null });
   phone.killProcess();
 }
 
@@ -155,10 +155,10 @@ describe('a schedule', () => {
     const phone = setUpPhone();
     await startSharing(phone);
     await addSchedule(phone, 'off', '09:31');
-    await phone.update({ shizukuStatus: 'notRunning' });
+    await phone.updateState({ shizukuStatus: 'notRunning' });
     await phone.advanceTime(2 * MINUTE_MS);
 
-    await phone.update({ shizukuStatus: 'ready' });
+    await phone.updateState({ shizukuStatus: 'ready' });
     await phone.advanceTime(SECOND_MS);
 
     expect(getSession(phone)).toMatchObject({ state: 'off', endReason: 'schedule' });
@@ -205,11 +205,11 @@ test('a session that could not be read continues once it can', async () => {
   const { id } = getSession(phone);
   phone.counters.addBytes(44 * MB);
   await phone.advanceTime(11 * SECOND_MS);
-  await phone.update({ unreadableKeys: ['session'] });
+  await phone.updateState({ unreadableKeys: ['session'] });
   phone.killProcess();
   await phone.advanceTime(2 * SECOND_MS);
 
-  await phone.update({ unreadableKeys: [] });
+  await phone.updateState({ unreadableKeys: [] });
   await phone.advanceTime(11 * SECOND_MS);
 
   expect(getSession(phone)).toMatchObject({ id, state: 'on', usage: { usedBytes: 44 * MB } });
@@ -233,7 +233,7 @@ test('an adopted session reads the battery again', async () => {
   const phone = setUpPhone({ state, limits: { batteryEnabled: true } });
   await phone.openApp();
   await phone.leaveApp();
-  await phone.update({ battery: { percent: 90, isCharging: false } });
+  await phone.updateState({ battery: { percent: 90, isCharging: false } });
 
   await phone.setHotspotOn(true);
 
@@ -256,7 +256,7 @@ test('a start times out while the state cannot be read', async () => {
   await phone.openApp();
   await runCommand(phone, 'toggleHotspot');
 
-  await phone.update({ isStateUnreadable: true });
+  await phone.updateState({ isStateUnreadable: true });
   await phone.advanceTime(15 * SECOND_MS);
 
   expect(getSession(phone).state).toBe('error');

@@ -60,13 +60,13 @@ describe('the timer', () => {
 
   test('is enforced by the watchdog when JavaScript hangs, and reconciles with one notification', async () => {
     const phone = await startWithLimits({ timerEnabled: true, timerMinutes: 1 });
-    await phone.update({ isJavaScriptHung: true });
+    await phone.updateState({ isJavaScriptHung: true });
 
     await phone.advanceTime(90 * SECOND_MS);
     expect(phone.getState().wifiState).toBe('off');
 
     phone.killProcess();
-    await phone.update({ isJavaScriptHung: false });
+    await phone.updateState({ isJavaScriptHung: false });
     await phone.openApp();
     expect(getSession(phone).endReason).toBe('timer');
     expect(getNotificationTexts(phone)).toEqual(['Hotspot turned off: Your 1 min timer ended.']);
@@ -110,7 +110,7 @@ describe('the data limit', () => {
     const phone = await startWithLimits(FIFTY_MB);
     await phone.leaveApp();
 
-    await phone.update({ isScreenOn: false, trafficMbps: 10 });
+    await phone.updateState({ isScreenOn: false, trafficMbps: 10 });
     await phone.advanceTime(45 * SECOND_MS);
 
     expect(phone.getState().wifiState).toBe('off');
@@ -131,7 +131,7 @@ describe('the data limit', () => {
     phone.counters.addBytes(40 * MB);
     await phone.advanceTime(SECOND_MS);
 
-    phone.counters.reset(MB);
+    phone.counters.resetCounter(MB);
     await phone.advanceTime(SECOND_MS);
 
     const { currentBytes, startBytes } = getSession(phone);
@@ -187,7 +187,7 @@ describe('polling', () => {
   test('speeds up as soon as a client connects', async () => {
     const phone = await startWithLimits({ dataEnabled: true, dataMb: 1 }, { clients: [] });
 
-    await phone.update({ clients: [LAPTOP] });
+    await phone.updateState({ clients: [LAPTOP] });
 
     expect(await countCalls(phone, 'hotspot.getDataCounters', SECOND_MS)).toBe(4);
   });
@@ -233,7 +233,7 @@ describe('the battery limit', () => {
   ])('with the battery at %j, the state is %s', async (battery, expected) => {
     const phone = await startWithLimits(TWENTY_PERCENT);
 
-    await phone.update({ battery });
+    await phone.updateState({ battery });
 
     expect(getSession(phone).state).toBe(expected);
   });
@@ -242,7 +242,7 @@ describe('the battery limit', () => {
     const phone = await startWithLimits(TWENTY_PERCENT, { battery: { percent: 10, isCharging: true } });
     await phone.leaveApp();
 
-    await phone.update({ isScreenOn: false, battery: { percent: 10, isCharging: false } });
+    await phone.updateState({ isScreenOn: false, battery: { percent: 10, isCharging: false } });
     await phone.advanceTime(SECOND_MS);
 
     expect(getNotificationTexts(phone)).toEqual(['Hotspot turned off: The battery reached your 20% limit.']);

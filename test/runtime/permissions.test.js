@@ -34,7 +34,7 @@ test.each([
 test('a denied permission never blocks a stop', async () => {
   const phone = setUpPhone();
   await startSharing(phone);
-  await phone.update({ deniedPermissions: ['nearbyDevices', 'notifications'] });
+  await phone.updateState({ deniedPermissions: ['nearbyDevices', 'notifications'] });
 
   await runCommand(phone, 'toggleHotspot');
   await phone.advanceTime(SECOND_MS);
@@ -46,7 +46,7 @@ test('permissions are read again when the app returns to the foreground', async 
   const phone = setUpPhone({ state: { deniedPermissions: ['nearbyDevices'] } });
   await phone.openApp();
   await phone.leaveApp();
-  await phone.update({ deniedPermissions: [] });
+  await phone.updateState({ deniedPermissions: [] });
 
   const { stores } = await phone.openApp();
 

@@ -95,7 +95,7 @@ async function simulateYear(drafts, outages) {
   await saveAndExit(phone, ...drafts);
   for (const { startMs, endMs } of outages) {
     await advanceTo(phone, new Date(startMs));
-    await phone.reboot(endMs - startMs);
+    await phone.rebootPhone(endMs - startMs);
   }
   await advanceTo(phone, new Date(END_MS));
   const missedCounts = phone.notificationLog

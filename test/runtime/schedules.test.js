@@ -72,7 +72,7 @@ describe('the alarm', () => {
     const phone = setUpPhone({ mode: 'standard' });
     await saveAndExit(phone, {});
 
-    await phone.reboot();
+    await phone.rebootPhone();
 
     expect(getAlarmTime(phone)).toEqual(createTime(11, 10));
   });
@@ -81,7 +81,7 @@ describe('the alarm', () => {
     const phone = setUpPhone({ state: { deniedPermissions: ['exactAlarms'] } });
     await saveAndExit(phone, {});
 
-    await phone.update({ deniedPermissions: [] });
+    await phone.updateState({ deniedPermissions: [] });
     await advanceTo(phone, createTime(11, 10, 1));
 
     expect(phone.getState().wifiState).toBe('on');
@@ -103,7 +103,7 @@ describe('the alarm', () => {
   test('is left as it is while the list is unreadable', async () => {
     const phone = setUpPhone();
     await saveAndExit(phone, {});
-    await phone.update({ unreadableKeys: ['schedules'] });
+    await phone.updateState({ unreadableKeys: ['schedules'] });
     await phone.openApp();
 
     await runCommand(phone, 'saveSchedule', 'other', createDraft({ time: '18:00' }));
@@ -216,7 +216,7 @@ describe('after Shizuku has died', () => {
     const phone = setUpPhone();
     await saveAndExit(phone, {});
 
-    await phone.reboot();
+    await phone.rebootPhone();
     await phone.advanceTime(MINUTE_MS);
 
     expect(getNotificationTexts(phone)).toEqual([
@@ -227,7 +227,7 @@ describe('after Shizuku has died', () => {
   test('a due start on Android 16 is an alert that opens the system page', async () => {
     const phone = setUpPhone();
     await saveAndExit(phone, {});
-    await phone.update({ shizukuStatus: 'notRunning' });
+    await phone.updateState({ shizukuStatus: 'notRunning' });
 
     await advanceTo(phone, createTime(11, 10, 1));
 
@@ -239,7 +239,7 @@ describe('after Shizuku has died', () => {
   test('a due start on Android 14 still runs', async () => {
     const phone = setUpPhone({ state: { apiLevel: 34 } });
     await saveAndExit(phone, {});
-    await phone.update({ shizukuStatus: 'notRunning' });
+    await phone.updateState({ shizukuStatus: 'notRunning' });
 
     await advanceTo(phone, createTime(11, 10, 1));
 
@@ -251,7 +251,7 @@ describe('a late schedule', () => {
   async function setUpPoweredOffPhone(downtimeMinutes, draft = {}) {
     const phone = setUpPhone({ mode: 'standard' });
     await saveAndExit(phone, draft);
-    await phone.reboot(downtimeMinutes * MINUTE_MS);
+    await phone.rebootPhone(downtimeMinutes * MINUTE_MS);
     await phone.advanceTime(MINUTE_MS);
     return phone;
   }
@@ -291,7 +291,7 @@ describe('a late schedule', () => {
     });
     await startSharing(phone);
     await phone.leaveApp();
-    await phone.update({ isScreenOn: false });
+    await phone.updateState({ isScreenOn: false });
 
     await advanceTo(phone, createTime(11, 10, 10));
 

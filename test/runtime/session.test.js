@@ -120,7 +120,7 @@ describe('a start', () => {
   test('is retried by a tap in Error', async () => {
     const phone = setUpPhone({ state: { startBehavior: 'internalError' } });
     await tapToggle(phone);
-    await phone.update({ startBehavior: 'confirm' });
+    await phone.updateState({ startBehavior: 'confirm' });
 
     await startSharing(phone);
 
@@ -215,7 +215,7 @@ describe('a failed stop', () => {
 
   test('is retried by a tap, and its alert goes once the system confirms', async () => {
     const phone = await failStop('stall');
-    await phone.update({ stopBehavior: 'confirm' });
+    await phone.updateState({ stopBehavior: 'confirm' });
 
     await tapToggle(phone);
     await phone.advanceTime(500);
@@ -266,7 +266,7 @@ describe.each(CONTROL_MODES)('outside changes in %s mode', (mode) => {
     const phone = setUpPhone({ mode, limits: { timerEnabled: true, timerMinutes: 5 } });
     await startSharing(phone);
 
-    await phone.reboot(60 * MINUTE_MS);
+    await phone.rebootPhone(60 * MINUTE_MS);
     await phone.advanceTime(5 * SECOND_MS);
 
     expect(getSession(phone)).toMatchObject({ state: 'off', endReason: 'system' });

@@ -60,7 +60,7 @@ test('a problem in the background is kept for the next process', async () => {
   const phone = setUpPhone({ state: { unreadableKeys: ['devices'] } });
   await phone.dispatchHeadlessEvent({ type: 'reconcileRequested' });
   phone.killProcess();
-  await phone.update({ unreadableKeys: [] });
+  await phone.updateState({ unreadableKeys: [] });
 
   await phone.openApp();
 
@@ -127,7 +127,7 @@ test('an acknowledged problem is not reported by the next process', async () => 
 describe('a key that could not be read', () => {
   async function addScheduleWhileUnreadable() {
     const phone = await createPhoneWithSchedule();
-    await phone.update({ unreadableKeys: ['schedules'] });
+    await phone.updateState({ unreadableKeys: ['schedules'] });
     await phone.openApp();
     await runCommand(phone, 'saveSchedule', 'second', SCHEDULE_DRAFT);
     return phone;
@@ -135,7 +135,7 @@ describe('a key that could not be read', () => {
 
   test('alerts when a schedule alarm finds it so', async () => {
     const phone = await createPhoneWithSchedule();
-    await phone.update({ unreadableKeys: ['schedules'] });
+    await phone.updateState({ unreadableKeys: ['schedules'] });
 
     await phone.dispatchHeadlessEvent({ type: 'scheduleDue' });
 
@@ -151,8 +151,8 @@ describe('a key that could not be read', () => {
   test('gets the changes made in the meantime once it can be read', async () => {
     const phone = await addScheduleWhileUnreadable();
 
-    await phone.update({ unreadableKeys: [] });
-    await runCommand(phone, 'refresh');
+    await phone.updateState({ unreadableKeys: [] });
+    await runCommand(phone, 'refreshState');
 
     expect(JSON.parse(phone.storage.get('schedules.v1'))).toMatchObject([{ id: 'first' }, { id: 'second' }]);
   });
@@ -173,7 +173,7 @@ describe('a failed write', () => {
   test('is retried with the next event', async () => {
     const phone = await failToSaveLimits();
 
-    await phone.update({ unwritableKeys: [] });
+    await phone.updateState({ unwritableKeys: [] });
     await phone.leaveApp();
 
     expect(JSON.parse(phone.storage.get('limits.v1'))).toEqual(TIMER_LIMITS);

@@ -43,16 +43,16 @@ test('daily totals add up to the session totals across midnight, zone changes, c
   const STEPS = {
     share: (phone, number) => phone.advanceTime(number * 47 * SECOND_MS),
     sleepForHours: async (phone, number) => {
-      await phone.update({ isScreenOn: false });
+      await phone.updateState({ isScreenOn: false });
       await phone.advanceTime(number * 200 * MINUTE_MS);
-      await phone.update({ isScreenOn: true });
+      await phone.updateState({ isScreenOn: true });
     },
     endAndStart: async (phone) => {
       await phone.setHotspotOn(false);
       await startSharing(phone);
     },
     changeZone: (_, number) => setTimeZone(ZONES[number % ZONES.length]),
-    resetCounter: (phone, number) => phone.counters.reset(number * MB),
+    resetCounter: (phone, number) => phone.counters.resetCounter(number * MB),
     killBeforeWrite: (phone, number) => {
       let writeCount = 0;
       phone.addCallListener(

@@ -13,7 +13,7 @@ import {
 /** Adds the widget, and then lets the process die. */
 async function addWidget(setup) {
   const phone = setUpPhone(setup);
-  await phone.update({ widgetCount: 1 });
+  await phone.updateState({ widgetCount: 1 });
   await phone.advanceTime(5 * SECOND_MS);
   phone.killProcess();
   return phone;
@@ -80,7 +80,7 @@ test.each([
 
 test('a tap after Shizuku died with the process posts an alert that opens the system page', async () => {
   const phone = await addWidget();
-  await phone.update({ shizukuStatus: 'notRunning' });
+  await phone.updateState({ shizukuStatus: 'notRunning' });
 
   await phone.tapWidget();
   await phone.advanceTime(5 * SECOND_MS);

@@ -119,7 +119,7 @@ describe('the Bluetooth trigger', () => {
     expect(screen.getByText('No paired devices')).toBeOnTheScreen();
 
     await performAction(phone, () => phone.leaveApp());
-    await performAction(phone, () => phone.update({ pairedDevices: [CAR] }));
+    await performAction(phone, () => phone.updateState({ pairedDevices: [CAR] }));
     await performAction(phone, () => phone.openApp());
 
     expect(screen.getByRole('checkbox', { name: CAR.name })).toBeOnTheScreen();

@@ -17,7 +17,7 @@ async function openDevices({ state, ...setup } = {}) {
 }
 
 function updatePhone(phone, changes) {
-  return performAction(phone, () => phone.update(changes));
+  return performAction(phone, () => phone.updateState(changes));
 }
 
 function openRenameDialog(phone, name = 'Unnamed') {

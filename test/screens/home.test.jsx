@@ -43,7 +43,7 @@ describe('state', () => {
     const phone = setUpPhone(scenario);
     await scenario.prepare(phone);
     phone.killProcess();
-    await phone.update({ binderDelayMs: 3 * SECOND_MS });
+    await phone.updateState({ binderDelayMs: 3 * SECOND_MS });
 
     await renderApp(phone);
 
@@ -90,7 +90,7 @@ describe('device count', () => {
 describe('failures', () => {
   test('"Try again" repeats a failed start', async () => {
     const phone = await renderScenario('home-start-failed');
-    await phone.update({ startBehavior: 'confirm' });
+    await phone.updateState({ startBehavior: 'confirm' });
 
     await pressControl(phone, 'Try again');
     await advanceTime(phone, 2 * SECOND_MS);
@@ -116,7 +116,7 @@ describe('failures', () => {
     '%s links to the system page',
     async (scenarioName) => {
       const phone = await renderScenario(scenarioName);
-      await phone.update({ openedPages: [] });
+      await phone.updateState({ openedPages: [] });
 
       await pressControl(phone, 'Open hotspot settings');
 
@@ -159,7 +159,7 @@ describe('start blockers', () => {
   test('plugging the phone in enables the toggle', async () => {
     const phone = await renderScenario('home-battery-low');
 
-    await performAction(phone, () => phone.update({ battery: { percent: 17, isCharging: true } }));
+    await performAction(phone, () => phone.updateState({ battery: { percent: 17, isCharging: true } }));
 
     expect(getToggle()).toBeEnabled();
   });
@@ -169,7 +169,7 @@ describe('start blockers', () => {
 
     await performAction(phone, async () => {
       await phone.leaveApp();
-      await phone.update({ deniedPermissions: [] });
+      await phone.updateState({ deniedPermissions: [] });
       await phone.openApp();
     });
 
@@ -180,7 +180,7 @@ describe('start blockers', () => {
     const phone = await renderScenario('home-on');
     await performAction(phone, async () => {
       await phone.leaveApp();
-      await phone.update({ deniedPermissions: ['notifications'] });
+      await phone.updateState({ deniedPermissions: ['notifications'] });
       await phone.openApp();
     });
 

@@ -220,7 +220,7 @@ describe('storage failures', () => {
     expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Timer' })).toBeChecked();
 
-    await performAction(phone, () => phone.update({ unwritableKeys: [] }));
+    await performAction(phone, () => phone.updateState({ unwritableKeys: [] }));
     await pressControl(phone, 'Try saving again');
 
     expect(getStoredLimits(phone).timerEnabled).toBe(true);
@@ -240,7 +240,7 @@ describe('storage failures', () => {
 
   test('limits that are read on a retry replace the defaults in the form', async () => {
     const phone = await openLimits({ limits: CUSTOM_LIMITS, state: { unreadableKeys: [LIMITS_KEY] } });
-    await performAction(phone, () => phone.update({ unreadableKeys: [] }));
+    await performAction(phone, () => phone.updateState({ unreadableKeys: [] }));
 
     await pressControl(phone, 'Try again');
 

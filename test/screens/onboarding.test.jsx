@@ -81,7 +81,7 @@ test('a grant on a settings page advances when the app returns', async () => {
 
   await performAction(phone, async () => {
     await phone.leaveApp();
-    await phone.update({ deniedPermissions: ['notifications'] });
+    await phone.updateState({ deniedPermissions: ['notifications'] });
     await phone.openApp();
   });
 

@@ -74,7 +74,7 @@ describe('the list', () => {
   test('follows a change of the clock format on the return to the app', async () => {
     const phone = await openSchedules([EVENING]);
     await performAction(phone, phone.leaveApp);
-    await phone.update({ uses24HourClock: false });
+    await phone.updateState({ uses24HourClock: false });
 
     await performAction(phone, phone.openApp);
 
@@ -289,7 +289,7 @@ describe('the editor', () => {
     const phone = await openNewSchedule({ state: { unwritableKeys: ['schedules'] } });
     await pressControl(phone, 'Save');
     expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
-    await phone.update({ unwritableKeys: [] });
+    await phone.updateState({ unwritableKeys: [] });
 
     await pressControl(phone, 'Save');
 

@@ -163,7 +163,7 @@ describe('with full control', () => {
     const phone = await openSheet();
     await enterText(phone, 'Network name', 'Cabin');
 
-    await performAction(phone, () => phone.update({ shizukuStatus: 'notRunning' }));
+    await performAction(phone, () => phone.updateState({ shizukuStatus: 'notRunning' }));
 
     expect(screen.getByRole('radio', { name: 'Use current' })).toBeChecked();
     expect(screen.getByLabelText('Network name')).toHaveDisplayValue('Cabin');

@@ -98,7 +98,7 @@ describe('a failure', () => {
   test('is cleared by a retry', async () => {
     const phone = await openSpeedTab({ state: { upstream: 'none' } });
     await pressControl(phone, 'Start');
-    await performAction(phone, () => phone.update({ upstream: 'cellular' }));
+    await performAction(phone, () => phone.updateState({ upstream: 'cellular' }));
 
     await pressControl(phone, 'Try again');
 

@@ -62,7 +62,7 @@ test('a request is pending until the system confirms it', async () => {
 test('a change made outside the app is shown', async () => {
   const phone = await openTethering();
 
-  await performAction(phone, () => phone.update({ activeTethers: ['ethernet'] }));
+  await performAction(phone, () => phone.updateState({ activeTethers: ['ethernet'] }));
 
   expect(screen.getByLabelText('Ethernet: On')).toBeOnTheScreen();
 });
@@ -101,7 +101,7 @@ test('a late confirmation clears the error', async () => {
   await pressSwitch(phone, 'USB');
   await advanceTime(phone, 15 * SECOND_MS);
 
-  await performAction(phone, () => phone.update({ activeTethers: ['usb'] }));
+  await performAction(phone, () => phone.updateState({ activeTethers: ['usb'] }));
 
   expect(screen.queryByText(/Couldn’t turn it/)).not.toBeOnTheScreen();
 });
@@ -165,7 +165,7 @@ test('no state is shown before the phone has been read', async () => {
 test('opening the screen reads the permissions again', async () => {
   const phone = setUpPhone({ state: { deniedPermissions: ['bluetooth'] } });
   await phone.openApp();
-  await phone.update({ deniedPermissions: [] });
+  await phone.updateState({ deniedPermissions: [] });
 
   await renderApp(phone, 'Tethering');
 

@@ -213,7 +213,7 @@ test('unreadable history is not shown as empty, and can be read again', async ()
   const phone = await openUsage({ state: { unreadableKeys: [RECORD_FORMATS.dailyUsage.key] } });
   expect(screen.getByText('Usage couldn’t be read')).toBeOnTheScreen();
 
-  await performAction(phone, () => phone.update({ unreadableKeys: [] }));
+  await performAction(phone, () => phone.updateState({ unreadableKeys: [] }));
   await pressControl(phone, 'Try again');
 
   expect(screen.getByLabelText('Total 700 MB')).toBeOnTheScreen();

@@ -27,7 +27,7 @@ function createUploadSamples(ratesMbps, bytes) {
     .reduce(appendRequest, [ORIGIN_SAMPLE]);
 }
 
-function repeat(values, count) {
+function repeatValues(values, count) {
   return Array(count).fill(values).flat();
 }
 
@@ -41,11 +41,11 @@ describe('estimateDownloadRate', () => {
     estimateDownloadRate(createDownloadSamples(ratesMbps), roundTripMs);
 
   test('completes on a steady link within a second', () => {
-    expect(estimate(repeat([50], 7))).toEqual({ mbps: 50, isComplete: true, isApproximate: false });
+    expect(estimate(repeatValues([50], 7))).toEqual({ mbps: 50, isComplete: true, isApproximate: false });
   });
 
   test('excludes slow start', () => {
-    expect(estimate([1, 3, 6, 12, 25, ...repeat([50], 9)], 100).mbps).toBe(50);
+    expect(estimate([1, 3, 6, 12, 25, ...repeatValues([50], 9)], 100).mbps).toBe(50);
   });
 
   test('continues while the rate is still doubling', () => {
@@ -61,11 +61,11 @@ describe('estimateDownloadRate', () => {
   });
 
   test('estimates the mean of a varying rate', () => {
-    expect(estimate(repeat([30, 30, 70, 70], 8)).mbps).toBeCloseTo(50, 0);
+    expect(estimate(repeatValues([30, 30, 70, 70], 8)).mbps).toBeCloseTo(50, 0);
   });
 
   test('completes as approximate when the rate has not converged after 3 s', () => {
-    const ratesMbps = [...repeat([30], 18), ...repeat([70], 18)];
+    const ratesMbps = [...repeatValues([30], 18), ...repeatValues([70], 18)];
     expect(estimate(ratesMbps)).toMatchObject({ isComplete: true, isApproximate: true });
   });
 
@@ -82,7 +82,11 @@ describe('estimateDownloadRate', () => {
   });
 
   test('is approximate when a socket buffer could be the limit', () => {
-    expect(estimate(repeat([200], 15), 150)).toEqual({ mbps: 200, isComplete: true, isApproximate: true });
+    expect(estimate(repeatValues([200], 15), 150)).toEqual({
+      mbps: 200,
+      isComplete: true,
+      isApproximate: true,
+    });
   });
 });
 

@@ -48,8 +48,8 @@ export function AccessSection() {
 
   /** Android sends no event for these. On a phone, the app reads them when the owner returns from settings. */
   async function changeAccess(changes: Partial<PhoneState>) {
-    await phone.update(changes);
-    if (isForeground) await phone.getRuntime()?.commands.refresh();
+    await phone.updateState(changes);
+    if (isForeground) await phone.getRuntime()?.commands.refreshState();
   }
 
   function getDeniedPermissions(name: PermissionName, isGranted: boolean): PermissionName[] {
@@ -83,7 +83,7 @@ export function AccessSection() {
         label="Shizuku"
         value={state.shizukuStatus}
         options={SHIZUKU_OPTIONS}
-        onChange={(shizukuStatus) => phone.update({ shizukuStatus })}
+        onChange={(shizukuStatus) => phone.updateState({ shizukuStatus })}
       />
       {PERMISSION_LABELS.map(([name, label]) => (
         <Checkbox
@@ -97,7 +97,7 @@ export function AccessSection() {
       <Checkbox
         label="Owner accepts prompts"
         checked={state.grantsRequestedPermissions}
-        onChange={(grantsRequestedPermissions) => phone.update({ grantsRequestedPermissions })}
+        onChange={(grantsRequestedPermissions) => phone.updateState({ grantsRequestedPermissions })}
       />
     </Section>
   );

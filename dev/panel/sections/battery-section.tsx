@@ -10,12 +10,12 @@ export function BatterySection() {
       <PercentSlider
         label="Level"
         percent={battery.percent ?? 0}
-        onChange={(percent) => phone.update({ battery: { ...battery, percent } })}
+        onChange={(percent) => phone.updateState({ battery: { ...battery, percent } })}
       />
       <Checkbox
         label="Charging"
         checked={battery.isCharging}
-        onChange={(isCharging) => phone.update({ battery: { ...battery, isCharging } })}
+        onChange={(isCharging) => phone.updateState({ battery: { ...battery, isCharging } })}
       />
     </Section>
   );

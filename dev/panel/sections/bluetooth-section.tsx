@@ -14,13 +14,13 @@ export function BluetoothSection() {
       <Checkbox
         label="Enabled"
         checked={isBluetoothEnabled}
-        onChange={(isEnabled) => phone.update({ isBluetoothEnabled: isEnabled })}
+        onChange={(isEnabled) => phone.updateState({ isBluetoothEnabled: isEnabled })}
       />
       <Checkbox
         label="Car paired"
         checked={isCarPaired}
         onChange={(isPaired) =>
-          phone.update({ pairedDevices: isPaired ? [...otherDevices, CAR] : otherDevices })
+          phone.updateState({ pairedDevices: isPaired ? [...otherDevices, CAR] : otherDevices })
         }
       />
       <div className="simulator-actions">

@@ -39,18 +39,18 @@ export function HotspotSection() {
         label="Start requests"
         value={startBehavior}
         options={START_OPTIONS}
-        onChange={(behavior) => phone.update({ startBehavior: behavior })}
+        onChange={(behavior) => phone.updateState({ startBehavior: behavior })}
       />
       <Select
         label="Stop requests"
         value={stopBehavior}
         options={STOP_OPTIONS}
-        onChange={(behavior) => phone.update({ stopBehavior: behavior })}
+        onChange={(behavior) => phone.updateState({ stopBehavior: behavior })}
       />
       <Checkbox
         label="Carrier refuses Standard mode"
         checked={isCarrierRefusing}
-        onChange={(isRefusing) => phone.update({ isCarrierRefusing: isRefusing })}
+        onChange={(isRefusing) => phone.updateState({ isCarrierRefusing: isRefusing })}
       />
     </Section>
   );

@@ -36,7 +36,7 @@ export function NetworkSection() {
 
   function setClientInRange(client: SimulatedClient, isInRange: boolean) {
     const otherClients = clients.filter(({ mac }) => mac !== client.mac);
-    return phone.update({ clients: isInRange ? [...otherClients, client] : otherClients });
+    return phone.updateState({ clients: isInRange ? [...otherClients, client] : otherClients });
   }
 
   return (
@@ -45,7 +45,7 @@ export function NetworkSection() {
         label="Upstream"
         value={upstream}
         options={UPSTREAM_OPTIONS}
-        onChange={(value) => phone.update({ upstream: value })}
+        onChange={(value) => phone.updateState({ upstream: value })}
       />
       {Object.entries(CLIENTS).map(([label, client]) => (
         <Checkbox
@@ -59,18 +59,18 @@ export function NetworkSection() {
         label="Client traffic"
         value={trafficMbps}
         options={TRAFFIC_OPTIONS}
-        onChange={(mbps) => phone.update({ trafficMbps: mbps })}
+        onChange={(mbps) => phone.updateState({ trafficMbps: mbps })}
       />
       <Checkbox
         label="USB or Ethernet cable"
         checked={isCableConnected}
-        onChange={(isConnected) => phone.update({ isCableConnected: isConnected })}
+        onChange={(isConnected) => phone.updateState({ isCableConnected: isConnected })}
       />
       <Select
         label="Speed test"
         value={outcomeName ?? 'From the scenario'}
         options={OUTCOME_NAMES.map((name) => [name, name] as const)}
-        onChange={(name) => phone.update({ speedTestOutcome: SPEED_TEST_OUTCOMES[name] })}
+        onChange={(name) => phone.updateState({ speedTestOutcome: SPEED_TEST_OUTCOMES[name] })}
       />
       <p className="simulator-note">Any server address works here.</p>
     </Section>

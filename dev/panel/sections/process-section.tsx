@@ -14,7 +14,7 @@ export function ProcessSection() {
   async function rebootPhone() {
     // A reboot restarts the monotonic clock, so no advance of that clock may be in progress.
     await phone.advanceTime(0);
-    await phone.reboot();
+    await phone.rebootPhone();
   }
 
   return (

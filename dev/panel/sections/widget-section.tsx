@@ -11,7 +11,7 @@ export function WidgetSection() {
       <Checkbox
         label="Added to the home screen"
         checked={hasWidget}
-        onChange={(isAdded) => phone.update({ widgetCount: isAdded ? 1 : 0 })}
+        onChange={(isAdded) => phone.updateState({ widgetCount: isAdded ? 1 : 0 })}
       />
       {hasWidget && (
         <>
