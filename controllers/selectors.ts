@@ -15,6 +15,11 @@ export function selectOpenSession(stores: Stores): Session | null {
   return isSessionOpen(session) ? session : null;
 }
 
+/** The session is `on`, but the system's latest answer is neither on nor off. Limits still apply. */
+export function selectIsOnUnconfirmed(stores: Stores): boolean {
+  return selectOpenSession(stores)?.state === 'on' && stores.system.getState().wifiState === 'changing';
+}
+
 /** True while the app waits for the owner to make a change on Android's hotspot page. */
 export function selectIsOnSystemPage(stores: Stores): boolean {
   return stores.status.getValue().watch?.reason === 'systemPage';

@@ -9,7 +9,12 @@ import { isEqualJson } from '@/utils/is-equal-json';
 
 import type { Context } from './context';
 import type { MeterController } from './meter-controller';
-import { selectCapabilities, selectOpenSession, selectUnattendedStartBlocker } from './selectors';
+import {
+  selectCapabilities,
+  selectIsOnUnconfirmed,
+  selectOpenSession,
+  selectUnattendedStartBlocker,
+} from './selectors';
 import { describeLimits } from './text/labels';
 import {
   createEndNotice,
@@ -78,6 +83,7 @@ export function createSurfacesController(
       session,
       readings: sampleReadings(session),
       deadlineText: formatTime(roundToNearestMinutes(deadlineMs), clock.uses24HourClock()),
+      isOnUnconfirmed: selectIsOnUnconfirmed(stores),
       clients: stores.clients.getState(),
       canToggleHotspot: selectCapabilities(stores).canToggleHotspot,
     };

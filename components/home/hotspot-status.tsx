@@ -3,8 +3,13 @@ import { View } from 'react-native';
 import { StatusDot } from '@/components/ui/status-dot';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/tone';
-import { selectCapabilities, selectIsOnSystemPage, selectOpenSession } from '@/controllers/selectors';
-import { describeStartBlocker, STATE_LABELS } from '@/controllers/text/labels';
+import {
+  selectCapabilities,
+  selectIsOnSystemPage,
+  selectIsOnUnconfirmed,
+  selectOpenSession,
+} from '@/controllers/selectors';
+import { CHECKING_LABEL, describeStartBlocker, STATE_LABELS } from '@/controllers/text/labels';
 import type { StartBlocker } from '@/domain/start-blocker';
 import { useStores } from '@/hooks/use-stores';
 import type { Stores } from '@/store/create-stores';
@@ -14,7 +19,7 @@ import { LastSessionSummary, OpenSessionSummary } from './session-summary';
 import { useStartBlocker } from './use-start-blocker';
 
 const HEADLINES: Record<HomeState, { label: string; tone: Tone }> = {
-  checking: { label: 'Checking…', tone: 'muted' },
+  checking: { label: CHECKING_LABEL, tone: 'muted' },
   off: { label: STATE_LABELS.off, tone: 'muted' },
   starting: { label: STATE_LABELS.starting, tone: 'primary' },
   on: { label: STATE_LABELS.on, tone: 'success' },
@@ -27,6 +32,7 @@ const HEADLINES: Record<HomeState, { label: string; tone: Tone }> = {
 function selectPrompt(stores: Stores, blocker: StartBlocker | null): string | null {
   if (blocker)
     return describeStartBlocker(blocker, stores.system.getState().permissions.isNearbyDevicesLocation);
+  if (selectIsOnUnconfirmed(stores)) return 'Last seen on. Your limits still apply';
   const state = selectHomeState(stores);
   const canToggle = selectCapabilities(stores).canToggleHotspot;
   const isWatching = !canToggle && selectIsOnSystemPage(stores);
@@ -51,7 +57,7 @@ function selectPrompt(stores: Stores, blocker: StartBlocker | null): string | nu
 }
 
 export function HotspotStatus() {
-  const state = useStores(selectHomeState);
+  const state = useStores((stores) => (selectIsOnUnconfirmed(stores) ? 'checking' : selectHomeState(stores)));
   const blocker = useStartBlocker();
   const prompt = useStores((stores) => selectPrompt(stores, blocker));
   const { label, tone } = HEADLINES[state];

@@ -53,7 +53,7 @@ export function MetricCard({
         </Text>
       </View>
       <View className="-mr-2 flex-row flex-wrap items-baseline gap-x-1">
-        <Text variant="subtitle" tabular className="shrink">
+        <Text variant="subtitle" tabular numberOfLines={1} adjustsFontSizeToFit className="shrink">
           {value}
         </Text>
         {unit ? (

@@ -13,6 +13,8 @@ export const STATE_LABELS: Record<SessionState, string> = {
   error: 'Error',
 };
 
+export const CHECKING_LABEL = 'Checking…';
+
 export const CONTROL_MODE_LABELS: Record<ControlMode, string> = {
   privileged: 'Full control',
   standard: 'Standard',

@@ -17,7 +17,7 @@ import type { OngoingNotification, WidgetState } from '@/modules/hotspot-service
 import type { ClientsState } from '@/store/clients-store';
 import { formatBytes, formatCount, formatMinutes } from '@/utils/format';
 
-import { STATE_LABELS, STILL_ON_MESSAGE } from './labels';
+import { CHECKING_LABEL, STATE_LABELS, STILL_ON_MESSAGE } from './labels';
 
 /** An open session, as the widget and the ongoing notification describe it. */
 export type SessionView = {
@@ -25,6 +25,7 @@ export type SessionView = {
   readings: LimitReadings;
   /** The timer's end as a time of day. */
   deadlineText: string;
+  isOnUnconfirmed: boolean;
   clients: ClientsState;
   canToggleHotspot: boolean;
 };
@@ -60,46 +61,55 @@ function describeNearestLimit({ session, readings, deadlineText, canToggleHotspo
   return kind ? descriptions[kind] : 'No limits set';
 }
 
-function createWidgetState(fields: Omit<WidgetState, 'stateLabel' | 'contentDescription'>): WidgetState {
-  const stateLabel = STATE_LABELS[fields.state];
+function createWidgetState(
+  fields: Omit<WidgetState, 'stateLabel' | 'contentDescription'>,
+  stateLabel = STATE_LABELS[fields.state],
+): WidgetState {
   const sentences = [`Hotspot: ${stateLabel}`, fields.detail, fields.networkName, fields.limitLabel];
   return { ...fields, stateLabel, contentDescription: sentences.filter(Boolean).join('. ') };
 }
 
+function describeSessionDetail({ session, clients, isOnUnconfirmed }: SessionView): string {
+  if (session.state === 'error') return 'Still on';
+  if (session.state !== 'on') return 'One moment';
+  if (isOnUnconfirmed) return 'Last seen on';
+  return session.stopReason ? 'Limit reached' : (describeClientCount(clients) ?? 'Sharing');
+}
+
 export function createSessionWidgetState(view: SessionView, networkName: string | null): WidgetState {
-  const { session, clients, canToggleHotspot } = view;
-  let detail = 'One moment';
-  if (session.state === 'error') detail = 'Still on';
-  else if (session.state === 'on')
-    detail = session.stopReason ? 'Limit reached' : (describeClientCount(clients) ?? 'Sharing');
-  return createWidgetState({
-    state: session.state,
-    detail,
-    networkName,
-    limitLabel: session.startedElapsedMs === null ? null : describeNearestLimit(view),
-    tapAction: canToggleHotspot ? 'toggle' : 'openSystemPage',
-  });
+  const { session, isOnUnconfirmed, canToggleHotspot } = view;
+  return createWidgetState(
+    {
+      state: session.state,
+      detail: describeSessionDetail(view),
+      networkName,
+      limitLabel: session.startedElapsedMs === null ? null : describeNearestLimit(view),
+      tapAction: canToggleHotspot ? 'toggle' : 'openSystemPage',
+    },
+    isOnUnconfirmed ? CHECKING_LABEL : undefined,
+  );
 }
 
 export function createOffWidgetState(view: OffView, networkName: string | null): WidgetState {
   const { hasFailedStart, blocker, limitDescriptions, canToggleHotspot } = view;
   // The other blockers can clear while the process is dead, so a tap has to evaluate them again.
   const needsSetup = blocker === 'onboarding' || ONBOARDING_PERMISSIONS.some((name) => name === blocker);
-  const shared = {
+  const commonFields = {
     state: hasFailedStart ? ('error' as const) : ('off' as const),
     networkName,
     limitLabel: limitDescriptions.join(' · ') || 'No limits set',
   };
-  if (needsSetup) return createWidgetState({ ...shared, detail: 'Tap to set up', tapAction: 'openApp' });
+  if (needsSetup)
+    return createWidgetState({ ...commonFields, detail: 'Tap to set up', tapAction: 'openApp' });
   if (!canToggleHotspot) {
     return createWidgetState({
-      ...shared,
+      ...commonFields,
       detail: 'Tap to open',
       tapAction: blocker ? 'openApp' : 'openSystemPage',
     });
   }
   return createWidgetState({
-    ...shared,
+    ...commonFields,
     detail: hasFailedStart ? 'Tap to retry' : 'Tap to share',
     tapAction: 'toggle',
   });
@@ -109,9 +119,11 @@ export function createSessionNotification({
   session,
   readings,
   clients,
+  isOnUnconfirmed,
   canToggleHotspot,
 }: SessionView): OngoingNotification {
   const { state, limits, stopReason } = session;
+  const stateText = isOnUnconfirmed ? 'was last seen on' : `is ${STATE_LABELS[state].toLowerCase()}`;
   const usedText = formatBytes(readings.usedBytes);
   const dataText = limits.dataEnabled
     ? `${usedText} of ${formatBytes(getDataLimitBytes(limits))}`
@@ -122,7 +134,7 @@ export function createSessionNotification({
   if (canExtendTimer(session))
     actions.push({ eventType: 'extendRequested', label: `+${TIMER_EXTENSION_MINUTES} min` });
   return {
-    title: state === 'error' ? STILL_ON_MESSAGE : `Hotspot is ${STATE_LABELS[state].toLowerCase()}`,
+    title: state === 'error' ? STILL_ON_MESSAGE : `Hotspot ${stateText}`,
     body: [dataText, describeClientCount(clients)].filter(Boolean).join(' · '),
     countdownEndElapsedMs: stopReason === null ? getTimerDeadlineElapsedMs(session) : null,
     actions,

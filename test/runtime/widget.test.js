@@ -59,6 +59,16 @@ test('the widget passes through Starting, On, Stopping and Off', async () => {
   expect([...states]).toEqual(['starting', 'on', 'stopping', 'off']);
 });
 
+test('On is not shown while the state cannot be read', async () => {
+  const phone = setUpPhone();
+  await startSharing(phone);
+
+  await phone.updateState({ isStateUnreadable: true });
+  await phone.advanceTime(10 * SECOND_MS);
+
+  expect(phone.getState().widget).toMatchObject({ stateLabel: 'Checking…', detail: 'Last seen on' });
+});
+
 test('a failed start shows Error and is notified', async () => {
   const phone = await addWidget({ state: { startBehavior: 'internalError' } });
 

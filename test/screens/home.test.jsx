@@ -156,6 +156,15 @@ describe('start blockers', () => {
     expect(screen.getByRole('heading', { name: 'Limits' })).toBeOnTheScreen();
   });
 
+  test('an unconfirmed On reads as Checking, and can still be stopped', async () => {
+    const phone = await renderScenario('home-on');
+
+    await performAction(phone, () => phone.updateState({ wifiState: 'changing' }));
+
+    expect(screen.getByText('Checking…')).toBeOnTheScreen();
+    expect(getToggle()).toBeEnabled();
+  });
+
   test('plugging the phone in enables the toggle', async () => {
     const phone = await renderScenario('home-battery-low');
 
