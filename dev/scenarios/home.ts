@@ -55,6 +55,14 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
   'home-checking': createHomeScenario({ state: { binderDelayMs: 3000 }, isClockPaused: true }),
   'home-starting': createHomeScenario({ prepare: pressToggle, isClockPaused: true }),
   'home-on': createHomeScenario({ prepare: createSharingSteps(11.3, 62) }),
+  'home-unconfirmed': createHomeScenario({
+    async prepare(phone) {
+      await createSharingSteps(3, 24)(phone);
+      await phone.updateState({ isStateUnreadable: true });
+      // The next poll finds the state unreadable.
+      await phone.advanceTime(10_000);
+    },
+  }),
   'home-stopping': createHomeScenario({ prepare: requestStop, isClockPaused: true }),
   'home-ended': createHomeScenario({ limits: { dataMb: 50 }, prepare: createSharingSteps(9, 50) }),
   'home-start-failed': createHomeScenario({ state: { startBehavior: 'noChannel' }, prepare: startSharing }),
