@@ -62,12 +62,11 @@ export function createHistoryController(context: Context, sessionWriter: Session
     await stores.session.flushChanges();
   }
 
-  function clearSessions(): Promise<boolean> {
+  async function clearSessions(): Promise<boolean> {
     // Home shows the latest session from its own record.
     stores.session.stageChange((session) => (session?.isArchived ? null : session));
-    return Promise.all([stores.sessionHistory.updateValue(() => []), stores.session.flushChanges()]).then(
-      (results) => results.every(Boolean),
-    );
+    const results = [await stores.sessionHistory.updateValue(() => []), await stores.session.flushChanges()];
+    return results.every(Boolean);
   }
 
   async function clearDailyUsage(): Promise<boolean> {

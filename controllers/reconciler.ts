@@ -2,6 +2,7 @@ import { RECORD_NAMES } from '@/store/create-stores';
 
 import type { Context } from './context';
 import type { Controllers } from './create-controllers';
+import { selectIsRecordUnreadable } from './selectors';
 import { AUTOMATION_UNREADABLE_ALERT } from './text/notifications';
 
 /** A wakeup that is still overdue after settling, because its step failed, must not spin in a busy loop. */
@@ -40,9 +41,8 @@ export function createReconciler({ services, stores }: Context, controllers: Con
 
   /** In the foreground, a toast says so. */
   function reportUnreadableAutomation(): Promise<void> {
-    const isUnreadable = [stores.schedules, stores.settings].some(
-      (store) => store.getState().loadStatus === 'unreadable',
-    );
+    const isUnreadable =
+      selectIsRecordUnreadable(stores, 'schedules') || selectIsRecordUnreadable(stores, 'settings');
     return isUnreadable && !stores.system.getState().isForeground
       ? services.notifications.postAlert(AUTOMATION_UNREADABLE_ALERT)
       : services.notifications.dismissAlert(AUTOMATION_UNREADABLE_ALERT.id);

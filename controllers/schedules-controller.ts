@@ -13,7 +13,7 @@ import { formatDayAndTime } from '@/utils/format';
 
 import type { Context } from './context';
 import { postRoutineNotice } from './post-routine-notice';
-import { selectOpenSession } from './selectors';
+import { selectIsRecordUnreadable, selectOpenSession } from './selectors';
 import { createMissedRunsNotice } from './text/notifications';
 import type { ToggleController } from './toggle-controller';
 
@@ -39,15 +39,19 @@ export function createSchedulesController(context: Context, toggle: ToggleContro
 
   /** The alarm of an unreadable list is left as it is; the next reconciliation reads the list again. */
   function isListUnreadable(): boolean {
-    return stores.schedules.getState().loadStatus === 'unreadable';
+    return selectIsRecordUnreadable(stores, 'schedules');
   }
 
-  function setAlarm(schedules: Schedule[], now: Date): Promise<void> {
+  function setAlarm(time: Date | undefined): Promise<void> {
+    alarmTime = time;
+    return services.background.setScheduleAlarm(time?.getTime() ?? null);
+  }
+
+  /** An edit can precede a late alarm. The alarm that replaces it must not skip the overdue run. */
+  function setAlarmAfterEdit(schedules: Schedule[], now: Date): Promise<void> {
     const { dueAction, missedRuns } = resolveSchedules(schedules, now);
-    // An edit can precede a late alarm. The alarm that replaces it must not skip the overdue run.
     const isOverdue = dueAction !== null || missedRuns.length > 0;
-    alarmTime = isOverdue ? now : findNextRun(schedules, now)?.runTime;
-    return services.background.setScheduleAlarm(alarmTime?.getTime() ?? null);
+    return setAlarm(isOverdue ? now : findNextRun(schedules, now)?.runTime);
   }
 
   function reportMissedRuns(missedRuns: ScheduleRun[], now: Date): void {
@@ -64,7 +68,7 @@ export function createSchedulesController(context: Context, toggle: ToggleContro
     if (isListUnreadable()) return;
     const now = clock.getTime();
     const { schedules, dueAction, missedRuns } = resolveSchedules(stores.schedules.getValue(), now);
-    await setAlarm(schedules, now);
+    await setAlarm(findNextRun(schedules, now)?.runTime);
     if (dueAction === 'on') await toggle.turnOn('schedule');
     if (dueAction === 'off') await toggle.turnOff('schedule');
     reportMissedRuns(missedRuns, now);
@@ -76,7 +80,7 @@ export function createSchedulesController(context: Context, toggle: ToggleContro
     updater: (schedules: Schedule[]) => Schedule[],
   ): Promise<ScheduleSaveResult> {
     const isSaved = await stores.schedules.updateValue(updater);
-    if (!isListUnreadable()) await setAlarm(stores.schedules.getValue(), clock.getTime());
+    if (!isListUnreadable()) await setAlarmAfterEdit(stores.schedules.getValue(), clock.getTime());
     return isSaved ? 'saved' : 'storageFailed';
   }
 

@@ -42,6 +42,11 @@ export function selectClientCount(stores: Stores): number | null {
   return status === 'available' ? clients.length : null;
 }
 
+export function selectIsRecordUnreadable(stores: Stores, name: RecordName): boolean {
+  return stores[name].getState().loadStatus === 'unreadable';
+}
+
+/** Corrupt or unreadable. */
 export function selectIsRecordDamaged(stores: Stores, name: RecordName): boolean {
   const { loadStatus } = stores[name].getState();
   return loadStatus === 'corrupt' || loadStatus === 'unreadable';
@@ -62,7 +67,7 @@ function selectStartConditions(stores: Stores, now: Date): StartConditions {
     limits,
     areLimitsReadable: selectAreLimitsReadable(stores),
     battery,
-    planUsedBytes: selectPlanUsedBytes(stores, limits, now),
+    planUsedBytes: limits.planEnabled ? selectPlanUsedBytes(stores, limits, now) : 0,
   };
 }
 

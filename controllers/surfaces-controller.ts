@@ -12,6 +12,7 @@ import type { MeterController } from './meter-controller';
 import {
   selectCapabilities,
   selectIsOnUnconfirmed,
+  selectIsRecordUnreadable,
   selectOpenSession,
   selectUnattendedStartBlocker,
 } from './selectors';
@@ -141,7 +142,7 @@ export function createSurfacesController(
 
   async function publishBluetoothTrigger(): Promise<void> {
     // The default settings would disable the receiver.
-    if (stores.settings.getState().loadStatus === 'unreadable') return;
+    if (selectIsRecordUnreadable(stores, 'settings')) return;
     const addresses = getBluetoothTriggerAddresses(stores.settings.getValue());
     await publishValue('bluetooth', addresses, (value) => background.setBluetoothTriggerAddresses(value));
   }

@@ -1,5 +1,5 @@
 import { MAX_LATENESS_MS } from '@/domain/schedule';
-import type { StartTrigger, StopReason } from '@/domain/session';
+import type { Session, StartTrigger, StopReason } from '@/domain/session';
 import type { StartBlocker } from '@/domain/start-blocker';
 
 import type { Context } from './context';
@@ -38,6 +38,11 @@ type Dependencies = {
   publishForegroundService(): Promise<boolean>;
 };
 
+/** Stopping for good, as opposed to the first half of a restart. */
+function isEnding(session: Session | null): boolean {
+  return session?.state === 'stopping' && !session.isRestarting;
+}
+
 export function createToggleController(
   { services, stores, postNotice }: Context,
   dependencies: Dependencies,
@@ -62,8 +67,9 @@ export function createToggleController(
 
   async function turnOn(trigger: StartTrigger): Promise<void> {
     const openSession = selectOpenSession(stores);
-    const isStopping = openSession?.state === 'stopping' && !openSession.isRestarting;
-    deferredRequest = isStopping ? { trigger, endElapsedMs: clock.getElapsedMs() + MAX_LATENESS_MS } : null;
+    deferredRequest = isEnding(openSession)
+      ? { trigger, endElapsedMs: clock.getElapsedMs() + MAX_LATENESS_MS }
+      : null;
     if (openSession) return;
     const isFromHome = trigger === 'app';
     const blocker = (isFromHome ? selectStartBlocker : selectUnattendedStartBlocker)(stores, clock.getTime());
@@ -83,9 +89,8 @@ export function createToggleController(
     deferredRequest = null;
     const openSession = selectOpenSession(stores);
     if (!openSession) return;
-    const isStopping = openSession.state === 'stopping' && !openSession.isRestarting;
     if (selectCapabilities(stores).canToggleHotspot) {
-      if (!isStopping) await session.stopSession(openSession.stopReason ?? reason);
+      if (!isEnding(openSession)) await session.stopSession(openSession.stopReason ?? reason);
     } else if (reason === 'user' && stores.system.getState().isForeground) {
       await openSystemPage();
     } else {

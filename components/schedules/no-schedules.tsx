@@ -1,4 +1,5 @@
 import { EmptyState } from '@/components/ui/empty-state';
+import { selectIsRecordUnreadable } from '@/controllers/selectors';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useCapabilities, useStores } from '@/hooks/use-stores';
 
@@ -9,7 +10,7 @@ type NoSchedulesProps = {
 export function NoSchedules({ onAdd }: NoSchedulesProps) {
   const { commands } = useRuntime();
   const { canToggleHotspot } = useCapabilities();
-  const isUnreadable = useStores((stores) => stores.schedules.getState().loadStatus === 'unreadable');
+  const isUnreadable = useStores((stores) => selectIsRecordUnreadable(stores, 'schedules'));
 
   if (isUnreadable) {
     return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/tone';
+import { selectIsRecordUnreadable } from '@/controllers/selectors';
 import { getBillingCycle, projectCycleBytes } from '@/domain/billing-cycle';
 import { getPlanLimitBytes, type LimitSettings } from '@/domain/limits';
 import { sumBytes } from '@/domain/usage-history';
@@ -18,7 +19,7 @@ export function PlanProgress({ limits }: PlanProgressProps) {
   const today = useCurrentDay();
   const cycle = getBillingCycle(limits.planCycle, today);
   const usedBytes = sumBytes(useBytesByDay(cycle));
-  const isUsageUnreadable = useStores((stores) => stores.dailyUsage.getState().loadStatus === 'unreadable');
+  const isUsageUnreadable = useStores((stores) => selectIsRecordUnreadable(stores, 'dailyUsage'));
 
   if (isUsageUnreadable) {
     return <Text tone="warning">Your usage history couldn’t be read, so what’s left isn’t known.</Text>;
